@@ -1,0 +1,16 @@
+import { restorePreferences } from './account/preferencesSlice';
+import { monitorDevice } from './deviceSlice';
+import { closeAllSubscriptions } from './subscriptions/subscriptionThunks';
+
+/** Starts the signed-in user's background work. The thunk returns a function that stops it. */
+export function startUserServices() {
+  return (dispatch) => {
+    const stopDeviceMonitor = dispatch(monitorDevice());
+    dispatch(restorePreferences());
+
+    return () => {
+      stopDeviceMonitor();
+      dispatch(closeAllSubscriptions());
+    };
+  };
+}
