@@ -86,3 +86,9 @@ export const COURT_LINES = {
   backboard: 'M228 11H272',
   rim: 'M241 22a9 9 0 1 0 18 0a9 9 0 1 0 -18 0',
 };
+
+/**
+ * The side, in points, of the square in which a zone's button takes touches. It lies inside every
+ * zone, so a touch near a boundary falls through to the court and is hit-tested by geometry.
+ */
+export const ZONE_BUTTON_TOUCH_SIZE = 24;

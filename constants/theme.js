@@ -1,5 +1,6 @@
 export const COLORS = {
   background: '#0A0A0A',
+  sheet: '#121212',
   card: '#1A1A1A',
   control: '#262626',
   controlSelected: '#3A3A3A',
@@ -95,5 +96,5 @@ export const MOTION = {
   pressScale: 0.97,
   pressDurationMs: 90,
   easeDurationMs: 300,
-  pulseDurationMs: 750,
+  pulseDurationMs: 1500,
 };

@@ -60,3 +60,5 @@ export function getInitials(name) {
 export function getSessionTitle(session) {
   return session.workout?.name ?? 'Free session';
 }
+
+export const compareNames = new Intl.Collator('en-US').compare;

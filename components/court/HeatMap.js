@@ -1,0 +1,51 @@
+import { COLORS, COURT_COLORS } from '../../constants/theme';
+import { calculateFieldGoalPercentage, EMPTY_TOTALS } from '../../functions/domain/totals.js';
+import { describeTotals, formatTotals, NO_VALUE } from '../../utils/format';
+import { getHeatColor, MIN_SAMPLE_ATTEMPTS } from '../../utils/heatScale';
+import { Court } from './Court';
+
+const LOW_SAMPLE_LABEL = 'low sample';
+const GREY_ZONE = { fill: COURT_COLORS.emptyZone, textColor: COLORS.textSecondary };
+
+function getLowSampleAppearance(totals) {
+  const hasShots = totals.attempts > 0;
+  return {
+    ...GREY_ZONE,
+    headline: hasShots ? formatTotals(totals) : NO_VALUE,
+    caption: LOW_SAMPLE_LABEL,
+    description: `${hasShots ? `${totals.makes} of ${totals.attempts}` : 'no shots'}, ${LOW_SAMPLE_LABEL}`,
+  };
+}
+
+/**
+ * The court with each zone's FG% and counts, coloured by getColor(totals, zoneId).
+ * One session's map sets isSingleSession, and gives FG% however few the attempts.
+ */
+export function HeatMap({
+  zoneTotals,
+  isSingleSession = false,
+  getColor = getHeatColor,
+  onZonePress,
+}) {
+  function getZoneAppearance(zoneId) {
+    const totals = zoneTotals[zoneId] ?? EMPTY_TOTALS;
+    if (!isSingleSession && totals.attempts < MIN_SAMPLE_ATTEMPTS)
+      return getLowSampleAppearance(totals);
+
+    const description = describeTotals(totals);
+    if (totals.attempts === 0)
+      return { ...GREY_ZONE, headline: NO_VALUE, isSmall: true, description };
+
+    const color = getColor(totals, zoneId);
+    return {
+      fill: color.fill,
+      textColor: color.text,
+      headline: calculateFieldGoalPercentage(totals).toFixed(1),
+      suffix: '%',
+      caption: formatTotals(totals),
+      description,
+    };
+  }
+
+  return <Court getZoneAppearance={getZoneAppearance} onZonePress={onZonePress} />;
+}

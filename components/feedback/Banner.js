@@ -1,0 +1,45 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { COLORS, getTintColor, ICON_SIZES, RADII, SIZES, SPACING } from '../../constants/theme';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { TextButton } from '../common/TextButton';
+
+const VARIANTS = {
+  offline: { icon: 'cloud-off-outline', color: COLORS.warning },
+  warning: { icon: 'alert-outline', color: COLORS.warning },
+  error: { icon: 'alert-circle-outline', color: COLORS.danger },
+  info: { icon: 'information-outline', color: COLORS.assigned },
+};
+
+/** An inline message, which screen readers announce. variant is 'offline', 'warning', 'error' or 'info'. */
+export function Banner({ variant, message, actionLabel, onAction, style }) {
+  const { icon, color } = VARIANTS[variant];
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <View style={[styles.banner, { backgroundColor: getTintColor(color) }, style]}>
+      <Icon name={icon} size={ICON_SIZES.sm} color={color} />
+      <AppText role="alert" variant="captionStrong" color={color} style={styles.message}>
+        {message}
+      </AppText>
+      {actionLabel && <TextButton label={actionLabel} color={COLORS.text} onPress={onAction} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.control,
+  },
+  message: { flex: 1, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,40 @@
+import { COLORS } from '../../constants/theme';
+import { OFFLINE_MESSAGE } from '../../utils/errorMessages';
+import { Banner } from './Banner';
+import { EmptyState } from './EmptyState';
+
+/**
+ * Replaces a screen's content while its subscription has no data: skeleton, offline or error.
+ * subject names the data in a sentence, such as "your teams".
+ */
+export function RemoteFallback({ status, subject, skeleton, onRetry }) {
+  if (status === 'offline') {
+    return (
+      <EmptyState
+        icon="cloud-off-outline"
+        color={COLORS.warning}
+        title={OFFLINE_MESSAGE}
+        message={`We'll load ${subject} as soon as you reconnect.`}
+      />
+    );
+  }
+  if (status === 'error') {
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        color={COLORS.danger}
+        title={`Couldn't load ${subject}`}
+        message="The server refused the request. Nothing has been lost."
+        actionLabel="Retry"
+        onAction={onRetry}
+      />
+    );
+  }
+  return skeleton;
+}
+
+/** Appears above content that is shown but no longer updates. */
+export function StaleDataBanner({ status, style }) {
+  if (status !== 'offline' && status !== 'error') return null;
+  return <Banner variant="offline" message="Not live — reconnecting" style={style} />;
+}

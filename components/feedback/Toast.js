@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLORS, ICON_SIZES, RADII, SPACING } from '../../constants/theme';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+
+const ICONS = {
+  success: { name: 'check-circle', color: COLORS.success },
+  error: { name: 'alert-circle', color: COLORS.danger },
+};
+
+/** A short confirmation at the top of the screen, clear of the actions under the thumb. */
+export function Toast({ message, variant }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.toast, { top: insets.top + SPACING.xs }]}>
+      <Icon {...ICONS[variant]} size={ICON_SIZES.sm} />
+      <AppText variant="captionStrong" style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    alignSelf: 'center',
+    maxWidth: '90%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.sheet,
+    backgroundColor: COLORS.controlSelected,
+    pointerEvents: 'none',
+  },
+  message: { flexShrink: 1 },
+});

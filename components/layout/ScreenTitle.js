@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+
+import { COLORS, SPACING } from '../../constants/theme';
+import { AppText } from '../common/AppText';
+
+export function ScreenTitle({ title, subtitle, trailing }) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.text}>
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+        {subtitle && <AppText color={COLORS.textSecondary}>{subtitle}</AppText>}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingTop: SPACING.sm },
+  text: { flex: 1 },
+});

@@ -1,0 +1,82 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { IconSquare } from '../common/IconSquare';
+import { Banner } from '../feedback/Banner';
+
+/** Asks before an action. It is open while mounted, and cannot be dismissed while isPending. */
+export function ConfirmDialog({
+  icon,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  isPending = false,
+  errorMessage,
+  onConfirm,
+  onCancel,
+}) {
+  return (
+    <Portal>
+      <Dialog
+        visible
+        dismissable={!isPending}
+        dismissableBackButton={!isPending}
+        onDismiss={onCancel}
+        style={styles.dialog}
+      >
+        <ScrollView
+          style={styles.scrollView}
+          contentContainerStyle={styles.content}
+          bounces={false}
+        >
+          {icon && (
+            <IconSquare
+              icon={icon}
+              color={isDestructive ? COLORS.danger : COLORS.primary}
+              size={48}
+            />
+          )}
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+          <AppText color={COLORS.textSecondary}>{message}</AppText>
+        </ScrollView>
+        <View style={styles.actions}>
+          {errorMessage && <Banner variant="error" message={errorMessage} />}
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            size="medium"
+            isLoading={isPending}
+            onPress={onConfirm}
+          />
+          <Button
+            label={cancelLabel}
+            variant="secondary"
+            size="medium"
+            isDisabled={isPending}
+            onPress={onCancel}
+          />
+        </View>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    maxHeight: '90%',
+    borderWidth: 1,
+    borderColor: COLORS.divider,
+    borderRadius: RADII.sheet,
+    backgroundColor: COLORS.card,
+  },
+  scrollView: { flexGrow: 0 },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.xl },
+  actions: { gap: SPACING.sm, padding: SPACING.xl },
+});

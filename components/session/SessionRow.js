@@ -1,0 +1,62 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { COLORS } from '../../constants/theme';
+import { formatRelativeDate, getLocalDate } from '../../utils/dates';
+import { describeTotals, formatDuration, formatTotals, getSessionTitle } from '../../utils/format';
+import { AppText } from '../common/AppText';
+import { PercentageFigure } from '../common/Figure';
+import { ListRow } from '../common/ListRow';
+import { Pill } from '../common/Pill';
+import { CourtThumbnail } from '../court/CourtThumbnail';
+
+function getStatusPill(session, isUploadRejected) {
+  if (isUploadRejected)
+    return { label: 'Not uploaded', icon: 'alert-circle-outline', color: COLORS.danger };
+  if (session.endedAt === null)
+    return { label: 'Unfinished', icon: 'progress-clock', color: COLORS.assigned };
+  if (session.syncState === 'local')
+    return { label: 'Local', icon: 'cloud-off-outline', color: COLORS.warning };
+  return null;
+}
+
+/** One session in a list. onPress receives the session's id. */
+export const SessionRow = memo(function SessionRow({
+  session,
+  today,
+  isUploadRejected = false,
+  onPress,
+}) {
+  const title = getSessionTitle(session);
+  const date = formatRelativeDate(getLocalDate(session.startedAt), today);
+  const subtitle =
+    session.endedAt === null
+      ? date
+      : `${date} · ${formatDuration(session.endedAt - session.startedAt)}`;
+  const statusPill = getStatusPill(session, isUploadRejected);
+
+  return (
+    <ListRow
+      aria-label={[title, subtitle, describeTotals(session), statusPill?.label]
+        .filter(Boolean)
+        .join(', ')}
+      leading={<CourtThumbnail zoneTotals={session.zoneTotals} />}
+      title={title}
+      subtitle={subtitle}
+      badge={statusPill && <Pill {...statusPill} />}
+      trailing={
+        <View style={styles.result}>
+          <PercentageFigure totals={session} />
+          <AppText variant="caption" color={COLORS.textSecondary}>
+            {formatTotals(session)}
+          </AppText>
+        </View>
+      }
+      onPress={() => onPress(session.id)}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  result: { alignItems: 'flex-end' },
+});
