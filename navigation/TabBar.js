@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+
+import { TabButton } from '../components/layout/TabButton';
+import { COLORS, SPACING } from '../constants/theme';
+
+export function TabBar({ state, descriptors, navigation, insets }) {
+  function selectTab(route, isSelected) {
+    // The tab's stack listens for tabPress, and returns to its first screen when already selected.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!isSelected) navigation.navigate(route.name);
+  }
+
+  return (
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.xs) }]}
+    >
+      {state.routes.map((route, index) => {
+        const { title, icon } = descriptors[route.key].options;
+        const isSelected = index === state.index;
+        return (
+          <TabButton
+            key={route.key}
+            title={title}
+            icon={icon}
+            isSelected={isSelected}
+            onPress={() => selectTab(route, isSelected)}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', backgroundColor: COLORS.background },
+});
