@@ -1,0 +1,72 @@
+import { initializeApp } from 'firebase/app';
+import {
+  collection,
+  connectFirestoreEmulator,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  getFirestore,
+  query,
+  setDoc,
+  Timestamp,
+  updateDoc,
+  where,
+} from 'firebase/firestore/lite';
+
+import { AUTH_EMULATOR_URL, FIRESTORE_ADDRESS, PROJECT_ID } from './firebaseClient';
+
+// The emulators give this token admin access, so it bypasses the security rules.
+const ADMIN_TOKEN = 'owner';
+
+// Firestore Lite has no cache and no open connection, and it loads much faster than firebase-admin.
+const firestore = getFirestore(initializeApp({ projectId: PROJECT_ID }, 'admin'));
+connectFirestoreEmulator(firestore, ...FIRESTORE_ADDRESS, { mockUserToken: ADMIN_TOKEN });
+
+function convertToRecord(snapshot) {
+  const fields = Object.entries(snapshot.data()).map(([name, value]) => [
+    name,
+    value instanceof Timestamp ? value.toMillis() : value,
+  ]);
+  return { id: snapshot.id, ...Object.fromEntries(fields) };
+}
+
+/** Resolves to the record at path, with times in epoch milliseconds, or null if there is none. */
+export async function readDocument(path) {
+  const snapshot = await getDoc(doc(firestore, path));
+  return snapshot.exists() ? convertToRecord(snapshot) : null;
+}
+
+/** Resolves to the records at path whose fields equal those of filters, such as `{ userId }`. */
+export async function readCollection(path, filters = {}) {
+  const constraints = Object.entries(filters).map(([name, value]) => where(name, '==', value));
+  const snapshot = await getDocs(query(collection(firestore, path), ...constraints));
+  return snapshot.docs.map(convertToRecord);
+}
+
+/** A Date in fields is stored as a Timestamp. */
+export function writeDocument(path, fields) {
+  return setDoc(doc(firestore, path), fields);
+}
+
+export function updateDocument(path, fields) {
+  return updateDoc(doc(firestore, path), fields);
+}
+
+export function deleteDocument(path) {
+  return deleteDoc(doc(firestore, path));
+}
+
+export async function hasAuthUser(userId) {
+  const response = await fetch(
+    `${AUTH_EMULATOR_URL}/identitytoolkit.googleapis.com/v1/projects/${PROJECT_ID}/accounts:lookup`,
+    {
+      method: 'POST',
+      headers: { Authorization: `Bearer ${ADMIN_TOKEN}`, 'Content-Type': 'application/json' },
+      body: JSON.stringify({ localId: [userId] }),
+    },
+  );
+  if (!response.ok) throw new Error(`The lookup of userId ${userId} returned ${response.status}`);
+  const { users = [] } = await response.json();
+  return users.length > 0;
+}

@@ -1,0 +1,122 @@
+import { signInWithCredential } from 'firebase/auth';
+import { serverTimestamp } from 'firebase/firestore/lite';
+import { randomUUID } from 'node:crypto';
+
+import { sumTotals } from '../../functions/domain/totals';
+import { callFunction } from '../../services/callableService';
+import { readDocument, writeDocument } from './admin';
+import {
+  closeFirebaseClient,
+  createFirebaseClient,
+  createGoogleCredential,
+  createIdentity,
+} from './firebaseClient';
+import { fileTeardown } from './teardown';
+
+const SESSION_DURATION_MS = 60_000;
+// The first call of a function waits for the emulator to start a worker.
+const CALL_TIMEOUT_MS = 80_000;
+
+/**
+ * Creates a user that no other test has. account.firebase is a client signed in as that user, and
+ * account.callFunction(name, request) calls a Cloud Function with it.
+ */
+export async function createAccount({
+  displayName = 'Maya Chen',
+  shareFreeSessions = false,
+  hasProfile = true,
+} = {}) {
+  const identity = createIdentity(displayName);
+  const firebase = createFirebaseClient();
+  fileTeardown.addCallback(() => closeFirebaseClient(firebase));
+
+  const { user } = await signInWithCredential(firebase.auth, createGoogleCredential(identity));
+  const profile = { displayName, email: identity.email, shareFreeSessions };
+  if (hasProfile) await writeDocument(`users/${user.uid}`, { ...profile, createdAt: new Date() });
+
+  return {
+    id: user.uid,
+    ...profile,
+    hasProfile,
+    identity,
+    firebase,
+    callFunction: (name, request) =>
+      callFunction(firebase.functions, name, request, CALL_TIMEOUT_MS),
+  };
+}
+
+export async function joinTeam(player, team) {
+  await player.callFunction('joinTeam', { code: team.joinCode });
+}
+
+/** Resolves to `{ id, name, joinCode, coach }`. */
+export async function createTeam(coach, { name = 'Eastside Hawks' } = {}) {
+  const request = { name, requestId: randomUUID() };
+  const { teamId, joinCode } = await coach.callFunction('createTeam', request);
+  return { id: teamId, name, joinCode, coach };
+}
+
+/** Creates an account that has joined team. */
+export async function createPlayer(team, accountOptions) {
+  const player = await createAccount(accountOptions);
+  await joinTeam(player, team);
+  return player;
+}
+
+export function createDrill(fields) {
+  return {
+    id: randomUUID(),
+    name: 'Corner threes',
+    zoneIds: [9, 13],
+    repTarget: 20,
+    makeTarget: null,
+    ...fields,
+  };
+}
+
+/** Resolves to the assignment's record. By default it gives all players one drill and no due date. */
+export async function createAssignment(team, fields) {
+  const { assignmentId } = await team.coach.callFunction('createAssignment', {
+    teamId: team.id,
+    name: 'Corner work',
+    drills: [createDrill()],
+    assigneeIds: null,
+    dueDate: null,
+    requestId: randomUUID(),
+    ...fields,
+  });
+  return readDocument(`assignments/${assignmentId}`);
+}
+
+/**
+ * Writes a session of account to Firestore, without shots, and resolves to its record. With an
+ * assignment, drillTotals defaults to all attempts on the first drill. endedAt null leaves it open.
+ */
+export async function createStoredSession(
+  account,
+  {
+    id = randomUUID(),
+    assignment = null,
+    zoneTotals = { 11: { attempts: 10, makes: 5 } },
+    startedAt = Date.now() - SESSION_DURATION_MS,
+    endedAt = startedAt + SESSION_DURATION_MS,
+    ...fields
+  } = {},
+) {
+  const totals = sumTotals(Object.values(zoneTotals));
+  await writeDocument(`sessions/${id}`, {
+    userId: account.id,
+    teamId: assignment?.teamId ?? null,
+    assignmentId: assignment?.id ?? null,
+    workout: assignment?.workout ?? null,
+    startedAt: new Date(startedAt),
+    endedAt: endedAt === null ? null : new Date(endedAt),
+    updatedAt: serverTimestamp(),
+    ...totals,
+    zoneTotals,
+    drillTotals: assignment ? { [assignment.workout.drills[0].id]: totals } : {},
+    shared: account.shareFreeSessions,
+    ...fields,
+  });
+  return readDocument(`sessions/${id}`);
+}

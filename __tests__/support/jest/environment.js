@@ -1,0 +1,30 @@
+const { TestEnvironment } = require('jest-environment-node');
+
+const { emulators } = require('../../../firebase.json');
+
+const formatAddress = ({ port }) => `127.0.0.1:${port}`;
+
+// `npm test` overrides the addresses. The defaults are those of `npm run dev`.
+const DEFAULT_VARIABLES = {
+  GCLOUD_PROJECT: 'demo-spotup',
+  FIREBASE_AUTH_EMULATOR_HOST: formatAddress(emulators.auth),
+  FIRESTORE_EMULATOR_HOST: formatAddress(emulators.firestore),
+  FUNCTIONS_EMULATOR_HOST: formatAddress(emulators.functions),
+  // Stops firebase-admin from probing for Google Cloud's metadata server.
+  METADATA_SERVER_DETECTION: 'none',
+  // Keeps Node's fetch, because Expo's is a native module.
+  EXPO_PUBLIC_USE_RN_FETCH: '1',
+};
+
+module.exports = class EmulatorTestEnvironment extends TestEnvironment {
+  async setup() {
+    await super.setup();
+    for (const [name, value] of Object.entries(DEFAULT_VARIABLES)) {
+      this.global.process.env[name] ??= value;
+    }
+    // A test sees a copy of process.env, and Date reads TZ only from the original.
+    this.global.setProcessTimeZone = (timeZone) => {
+      process.env.TZ = timeZone;
+    };
+  }
+};

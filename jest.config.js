@@ -1,0 +1,48 @@
+const SUPPORT_DIRECTORY = '<rootDir>/__tests__/support/jest';
+
+const ANDROID_DIRECTORIES = ['acceptance', 'platform'];
+const IOS_DIRECTORIES = [
+  ...ANDROID_DIRECTORIES,
+  'components',
+  'contexts',
+  'hooks',
+  'navigation',
+  'scenarios',
+  'screens',
+];
+
+const SHARED_OPTIONS = {
+  testEnvironment: `${SUPPORT_DIRECTORY}/environment.js`,
+  resolver: `${SUPPORT_DIRECTORY}/resolver.js`,
+  clearMocks: true,
+};
+
+function createNativeProject(platform, directories) {
+  return {
+    ...SHARED_OPTIONS,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: directories.map((directory) => `<rootDir>/__tests__/${directory}/**/*.test.js`),
+    testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/setupNative.js`, `${SUPPORT_DIRECTORY}/setup.js`],
+  };
+}
+
+module.exports = {
+  testTimeout: 90_000,
+  projects: [
+    {
+      ...SHARED_OPTIONS,
+      displayName: 'node',
+      testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+      testPathIgnorePatterns: IOS_DIRECTORIES.map(
+        (directory) => `<rootDir>/__tests__/${directory}/`,
+      ),
+      transform: { '\\.m?js$': 'babel-jest' },
+      setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/setup.js`],
+    },
+    createNativeProject('ios', IOS_DIRECTORIES),
+    createNativeProject('android', ANDROID_DIRECTORIES),
+  ],
+};
