@@ -1,0 +1,121 @@
+import { z } from 'zod';
+
+import { idSchema } from '../domain/schemas.js';
+import { sumTotals } from '../domain/totals.js';
+import { isAccountDeleted } from '../services/accounts.js';
+import { readEvent, reconcileEvent } from '../services/events.js';
+import { writeProgress } from '../services/progress.js';
+import {
+  getAssignmentReference,
+  getMembershipReference,
+  getSessionOwnerReference,
+  getSessionReference,
+  getUserReference,
+  queryActiveMemberships,
+} from '../services/references.js';
+import {
+  deleteShots,
+  parseSession,
+  queryTeamSessions,
+  readSessions,
+} from '../services/sessions.js';
+
+const assignmentLinkSchema = z.object({ teamId: idSchema, assignmentId: idSchema });
+
+function createSavedPayload(session, workoutFields = {}) {
+  if (!session || session.endedAt === null || session.attempts === 0) return null;
+  const { id: sessionId, attempts, makes } = session;
+  return { ...workoutFields, sessionId, attempts, makes };
+}
+
+function createCompletedPayload({ completingSession, drillTotals }, workoutFields) {
+  if (!completingSession) return null;
+  const totals = sumTotals(Object.values(drillTotals));
+  return { ...workoutFields, sessionId: completingSession.id, ...totals };
+}
+
+async function reconcileFreeSession(scope, { sessionId, userId }, session) {
+  const { firestore, transaction } = scope;
+  const memberships = await transaction.get(
+    queryActiveMemberships(firestore, userId).where('role', '==', 'player'),
+  );
+  if (memberships.empty) return;
+
+  // The membership's copy of shareFreeSessions can lag behind the profile.
+  const profile = await transaction.get(getUserReference(firestore, userId));
+  const key = { userId, type: 'sessionSaved', subjectId: sessionId };
+  const teamIds = memberships.docs.map((membership) => membership.get('teamId'));
+  const events = await Promise.all(teamIds.map((teamId) => readEvent(scope, { ...key, teamId })));
+
+  const payload = profile.get('shareFreeSessions') ? createSavedPayload(session) : null;
+  events.forEach((event) => reconcileEvent(scope, event, payload));
+}
+
+/** Returns the assignment that link names, or null unless link.userId is its active assignee. */
+async function readLinkedAssignment({ firestore, transaction }, link) {
+  if (!assignmentLinkSchema.safeParse(link).success) return null;
+  const [assignment, membership] = await transaction.getAll(
+    getAssignmentReference(firestore, link.assignmentId),
+    getMembershipReference(firestore, link.teamId, link.userId),
+  );
+  const isAssignee =
+    membership.get('status') === 'active' &&
+    assignment.get('teamId') === link.teamId &&
+    assignment.get('assigneeIds').includes(link.userId);
+  return isAssignee ? { id: assignment.id, ...assignment.data() } : null;
+}
+
+async function reconcileAssignedSession(scope, link, session) {
+  const assignment = await readLinkedAssignment(scope, link);
+  if (!assignment) return;
+
+  const { sessionId, userId, teamId, assignmentId } = link;
+  const teamSessions = queryTeamSessions(scope.firestore, teamId, userId);
+  const [sessions, startedEvent, completedEvent, savedEvent] = await Promise.all([
+    readSessions(scope, teamSessions.where('assignmentId', '==', assignmentId)),
+    readEvent(scope, { teamId, userId, type: 'started', subjectId: assignmentId }),
+    readEvent(scope, { teamId, userId, type: 'completed', subjectId: assignmentId }),
+    readEvent(scope, { teamId, userId, type: 'sessionSaved', subjectId: sessionId }),
+  ]);
+
+  const progress = writeProgress(scope, { assignment, userId, sessions });
+  const workoutFields = { assignmentId, workoutName: assignment.workout.name };
+  reconcileEvent(scope, startedEvent, progress.state === 'notStarted' ? null : workoutFields);
+  reconcileEvent(scope, completedEvent, createCompletedPayload(progress, workoutFields));
+  reconcileEvent(scope, savedEvent, createSavedPayload(session, workoutFields));
+}
+
+/**
+ * Recomputes the progress and events that depend on a session, and deletes a deleted session's shots.
+ * Deliveries repeat and arrive in any order, so before and after (the document's data, if any) supply
+ * only the fields that the rules keep constant. Everything else is read again.
+ */
+export async function handleSessionWrite({ firestore, now }, { sessionId, before, after }) {
+  const { userId, teamId, assignmentId } = after ?? before;
+  const link = { sessionId, userId, teamId, assignmentId };
+  const sessionReference = getSessionReference(firestore, sessionId);
+  const ownerReference = getSessionOwnerReference(firestore, sessionId);
+
+  const { sessionExists } = await firestore.runTransaction(async (transaction) => {
+    const scope = { firestore, transaction, now };
+    const snapshot = await transaction.get(sessionReference);
+    const isCurrent = snapshot.get('userId') === userId;
+
+    if (!(await isAccountDeleted(scope, userId))) {
+      // A session that was recreated under the same id with another link is a different session.
+      const hasSameLink = isCurrent && snapshot.get('assignmentId') === assignmentId;
+      const session = hasSameLink ? parseSession(snapshot) : null;
+      if (teamId === null) await reconcileFreeSession(scope, link, session);
+      else await reconcileAssignedSession(scope, link, session);
+
+      // Shots name no owner. This reserves sessionId until a deleted session's shots are gone.
+      if (isCurrent && !before) transaction.set(ownerReference, { userId });
+    }
+    return { sessionExists: isCurrent };
+  });
+
+  if (!sessionExists) {
+    await deleteShots(sessionReference);
+    await ownerReference.delete();
+  }
+}

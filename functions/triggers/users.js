@@ -1,0 +1,43 @@
+import { isAccountDeleted } from '../services/accounts.js';
+import {
+  getEventsReference,
+  getUserReference,
+  queryActiveMemberships,
+} from '../services/references.js';
+
+/** Returns the ids of the teams that userId plays on and shares no free sessions with. */
+async function copyProfileToMemberships(scope, userId) {
+  const { firestore, transaction } = scope;
+  const profile = await transaction.get(getUserReference(firestore, userId));
+  if (!profile.exists || (await isAccountDeleted(scope, userId))) return [];
+
+  const { displayName, shareFreeSessions } = profile.data();
+  const memberships = await transaction.get(queryActiveMemberships(firestore, userId));
+  memberships.forEach(({ ref }) => transaction.update(ref, { displayName, shareFreeSessions }));
+
+  if (shareFreeSessions) return [];
+  return memberships.docs
+    .filter((membership) => membership.get('role') === 'player')
+    .map((membership) => membership.get('teamId'));
+}
+
+async function deleteFreeSessionEvents(firestore, teamId, userId) {
+  const events = await getEventsReference(firestore, teamId)
+    .where('userId', '==', userId)
+    .where('type', '==', 'sessionSaved')
+    .select('payload.assignmentId')
+    .get();
+  // Firestore cannot query for a missing field.
+  const freeEvents = events.docs.filter((event) => !event.get('payload.assignmentId'));
+
+  const writer = firestore.bulkWriter();
+  await Promise.all([...freeEvents.map((event) => writer.delete(event.ref)), writer.close()]);
+}
+
+/** Applies userId's current profile to their teams. It is safe to repeat, in any order. */
+export async function handleUserWrite({ firestore }, { userId }) {
+  const unsharedTeamIds = await firestore.runTransaction((transaction) =>
+    copyProfileToMemberships({ firestore, transaction }, userId),
+  );
+  for (const teamId of unsharedTeamIds) await deleteFreeSessionEvents(firestore, teamId, userId);
+}
