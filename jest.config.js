@@ -23,6 +23,8 @@ function createNativeProject(platform, directories) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: directories.map((directory) => `<rootDir>/__tests__/${directory}/**/*.test.js`),
+    // A file named like picker.ios.test.js runs only on that platform.
+    testPathIgnorePatterns: [`\\.(?!${platform})(ios|android)\\.test\\.js$`],
     testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/setupNative.js`, `${SUPPORT_DIRECTORY}/setup.js`],
