@@ -18,6 +18,7 @@ export function createUserStorage(storage, userId) {
       const pairs = await storage.multiGet(keys.map(addPrefix));
       return pairs.map(([key, value]) => [removePrefix(key), value]);
     },
+    multiSet: (pairs) => storage.multiSet(pairs.map(([key, value]) => [addPrefix(key), value])),
     multiRemove: (keys) => storage.multiRemove(keys.map(addPrefix)),
   };
 }

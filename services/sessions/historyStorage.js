@@ -1,0 +1,72 @@
+import { cursorsRecordSchema, sessionRecordSchema, workoutRecordSchema } from './recordSchemas';
+import { decodeSession, decodeWorkout, encodeSession, encodeWorkout } from './sessionEncoding';
+import { CURSORS_KEY, filterKeys, getKeyId, SESSION_PREFIX, WORKOUT_PREFIX } from './storageKeys';
+
+/** Stores the device's copy of what the server holds: synced sessions and the download cursors. */
+export function createHistoryStorage({ reader, writer, userId }) {
+  const workoutRecordIdsByContent = new Map();
+  // After a failed write, the stored cursors must stay behind the records that are missing.
+  let hasFailedWrite = false;
+
+  async function trackWrite(write) {
+    if (await write) return;
+    hasFailedWrite = true;
+    workoutRecordIdsByContent.clear();
+  }
+
+  /** A workout record takes the id of the first session that uses it. */
+  function createRecords(session) {
+    const sessionKey = SESSION_PREFIX + session.id;
+    if (!session.workout) return [[sessionKey, encodeSession(session, null)]];
+
+    const workoutRecord = encodeWorkout(session.workout);
+    const content = JSON.stringify(workoutRecord);
+    const workoutRecordId = workoutRecordIdsByContent.get(content);
+    if (workoutRecordId) return [[sessionKey, encodeSession(session, workoutRecordId)]];
+
+    workoutRecordIdsByContent.set(content, session.id);
+    return [
+      [WORKOUT_PREFIX + session.id, workoutRecord],
+      [sessionKey, encodeSession(session, session.id)],
+    ];
+  }
+
+  return {
+    saveSessions: (sessions) => trackWrite(writer.writeOnce(sessions.flatMap(createRecords))),
+
+    removeSessions: (sessionIds) =>
+      trackWrite(writer.removeInOrder([sessionIds.map((id) => SESSION_PREFIX + id)])),
+
+    /** Call it only after the writes of the downloaded page have settled. */
+    async saveCursors(cursors) {
+      if (!hasFailedWrite) await writer.writeOnce([[CURSORS_KEY, cursors]]);
+    },
+
+    /** Resolves to `{ sessions, tombstones, hasDownloaded }`, or null before the first page. */
+    readCursors: () => reader.readRecord(CURSORS_KEY, cursorsRecordSchema),
+
+    async readSessions(keys) {
+      const workoutKeys = filterKeys(keys, WORKOUT_PREFIX);
+      const workouts = new Map();
+      for (const [key, record] of await reader.readRecords(workoutKeys, workoutRecordSchema)) {
+        workouts.set(getKeyId(key), decodeWorkout(record));
+        workoutRecordIdsByContent.set(JSON.stringify(record), getKeyId(key));
+      }
+
+      const getWorkout = (workoutRecordId) => workouts.get(workoutRecordId);
+      const sessionKeys = filterKeys(keys, SESSION_PREFIX);
+      const records = await reader.readRecords(sessionKeys, sessionRecordSchema);
+      return [...records].map(([key, record]) =>
+        decodeSession({ id: getKeyId(key), userId, record, getWorkout }),
+      );
+    },
+
+    /** The cursors go first, so that an interruption leads to a full download. */
+    clearHistory: (keys) =>
+      writer.removeInOrder([
+        [CURSORS_KEY],
+        filterKeys(keys, SESSION_PREFIX),
+        filterKeys(keys, WORKOUT_PREFIX),
+      ]),
+  };
+}

@@ -1,0 +1,65 @@
+/**
+ * Writes JSON records to userStorage, one operation at a time and in call order.
+ * Operations never reject: each resolves to whether it succeeded, and then calls
+ * onStatus(hasFailure). A record is `[key, value]`, and a null value removes the key.
+ */
+export function createRecordWriter(userStorage, onStatus) {
+  const failedRecords = new Map();
+  let lastOperation = Promise.resolve(true);
+
+  async function applyRecords(records) {
+    const pairs = records
+      .filter(([, value]) => value !== null)
+      .map(([key, value]) => [key, JSON.stringify(value)]);
+    const removedKeys = records.filter(([, value]) => value === null).map(([key]) => key);
+    if (pairs.length > 0) await userStorage.multiSet(pairs);
+    if (removedKeys.length > 0) await userStorage.multiRemove(removedKeys);
+  }
+
+  async function applyRetriedRecords(records) {
+    for (const [key, value] of records) failedRecords.set(key, value);
+    await applyRecords(records);
+    for (const [key] of records) failedRecords.delete(key);
+  }
+
+  function tryOperation(operation) {
+    return operation().then(
+      () => true,
+      () => false,
+    );
+  }
+
+  function enqueueOperation(operation) {
+    lastOperation = lastOperation.then(async () => {
+      const isSuccessful = await tryOperation(operation);
+      if (isSuccessful && failedRecords.size > 0) {
+        await tryOperation(() => applyRetriedRecords([...failedRecords]));
+      }
+      onStatus(!isSuccessful || failedRecords.size > 0);
+      return isSuccessful;
+    });
+    return lastOperation;
+  }
+
+  return {
+    /** Runs the async function operation, which may use userStorage directly, in its turn. */
+    enqueueOperation,
+
+    /** For records that the server also holds. */
+    writeOnce: (records) => enqueueOperation(() => applyRecords(records)),
+
+    /** For unsynced work. Failed records are written again after each successful operation. */
+    writeWithRetry: (records) => enqueueOperation(() => applyRetriedRecords(records)),
+
+    /** Removes each group of keys only after the group before it is gone. */
+    removeInOrder: (keyGroups) =>
+      enqueueOperation(async () => {
+        for (const key of keyGroups.flat()) failedRecords.delete(key);
+        for (const keys of keyGroups) {
+          if (keys.length > 0) await userStorage.multiRemove(keys);
+        }
+      }),
+
+    waitForWrites: () => lastOperation,
+  };
+}

@@ -1,0 +1,64 @@
+import { refreshEarlierDrillTotals, saveFinishedSession } from '../liveSession/lifecycleThunks';
+import { createLiveSession } from '../liveSession/liveSessionModel';
+import { selectLiveSessionId } from '../liveSession/liveSessionSelectors';
+import { applyItemsToHistory, enqueueItem } from '../sync/queueThunks';
+import { queueRestored, selectIsSessionDeleted, selectQueueItem } from '../sync/syncSlice';
+import { selectSessionById } from './sessionSelectors';
+import { sessionsLoaded, sessionsLoadFailed, sessionsLoading } from './sessionsSlice';
+
+async function readStoredSessions({ userStorage, unsyncedStorage, historyStorage }) {
+  const keys = await userStorage.getAllKeys();
+  const { items, orphanedDrafts } = await unsyncedStorage.readQueue(keys);
+  const sessions = await historyStorage.readSessions(keys);
+  const cursors = await historyStorage.readCursors();
+  return { items, orphanedDrafts, sessions, hasDownloaded: cursors?.hasDownloaded ?? false };
+}
+
+function isSuperseded(state, sessionId) {
+  return (
+    selectSessionById(state, sessionId) !== undefined ||
+    selectIsSessionDeleted(state, sessionId) ||
+    selectLiveSessionId(state) === sessionId
+  );
+}
+
+/** Reads the history and the upload queue from the device. Dispatch it again after a failure. */
+export function loadSessions() {
+  return async (dispatch, getState, services) => {
+    dispatch(sessionsLoading());
+    const stored = await readStoredSessions(services).catch(() => null);
+    if (!stored) {
+      dispatch(sessionsLoadFailed());
+      return;
+    }
+
+    dispatch(queueRestored(stored.items));
+    dispatch(applyItemsToHistory(stored.items));
+    for (const { draft, entries } of stored.orphanedDrafts) {
+      dispatch(saveFinishedSession(createLiveSession(draft, entries), entries.at(-1).loggedAt));
+    }
+
+    const state = getState();
+    const sessions = stored.sessions.filter((session) => !isSuperseded(state, session.id));
+    dispatch(sessionsLoaded({ sessions, hasDownloaded: stored.hasDownloaded }));
+    dispatch(refreshEarlierDrillTotals());
+  };
+}
+
+export function deleteSession(sessionId) {
+  return (dispatch, getState) => {
+    if (!selectSessionById(getState(), sessionId)) return;
+    const entryCount = selectQueueItem(getState(), sessionId)?.entryCount;
+    dispatch(enqueueItem({ type: 'delete', sessionId, entryCount }));
+  };
+}
+
+/** Finishes an "Unfinished" session at the time of its last checkpoint. */
+export function keepUnfinishedSession(sessionId) {
+  return (dispatch, getState) => {
+    const session = selectSessionById(getState(), sessionId);
+    if (session?.endedAt !== null) return;
+    const endedAt = Math.max(session.startedAt, session.updatedAt);
+    dispatch(enqueueItem({ type: 'keep', sessionId, session: { ...session, endedAt } }));
+  };
+}

@@ -1,0 +1,80 @@
+import {
+  endOpenSession,
+  hasTombstone,
+  isTransientError,
+  writeDeletion,
+  writeSession,
+  writeShots,
+} from '../../services/sessions/sessionUploads';
+import { selectSessionById } from '../sessions/sessionSelectors';
+import { sessionsSaved } from '../sessions/sessionsSlice';
+import { applyRemoteDeletions } from './remoteChanges';
+import { itemRejected, itemsRemoved, selectQueueItem } from './syncSlice';
+
+const SHOT_BATCH_SIZE = 200;
+
+/** Resolves to the Firestore writes of item, as functions to call in order. */
+async function createWrites(context, item, unsyncedStorage) {
+  const { type, sessionId, session, entryCount } = item;
+  if (type === 'delete') return [() => writeDeletion(context, sessionId)];
+  if (type === 'keep') return [() => endOpenSession(context, session)];
+
+  const writes = [() => writeSession(context, session)];
+  const entries = item.entries ?? (await unsyncedStorage.readEntries(sessionId, entryCount));
+  for (let offset = 0; offset < entries.length; offset += SHOT_BATCH_SIZE) {
+    const batchEntries = entries.slice(offset, offset + SHOT_BATCH_SIZE);
+    writes.push(() => writeShots(context, sessionId, batchEntries));
+  }
+  return writes;
+}
+
+function confirmItem(item) {
+  return (dispatch, getState, { historyStorage, unsyncedStorage }) => {
+    if (item.type === 'delete') {
+      dispatch(applyRemoteDeletions([item.sessionId]));
+      return;
+    }
+    if (item.type !== 'checkpoint') {
+      const session = { ...selectSessionById(getState(), item.sessionId), syncState: 'synced' };
+      historyStorage.saveSessions([session]);
+      unsyncedStorage.removeSessions([item]);
+      dispatch(sessionsSaved([session]));
+    }
+    dispatch(itemsRemoved([item.sessionId]));
+  };
+}
+
+function rejectItem({ type, sessionId }) {
+  // The next checkpoint, or Finish, carries all of a rejected checkpoint's totals.
+  return type === 'checkpoint' ? itemsRemoved([sessionId]) : itemRejected(sessionId);
+}
+
+/**
+ * Sends item and records the server's answer. The thunk rejects when the item should be retried.
+ * It stops without effect once signal is aborted or another item has replaced this one.
+ */
+export function uploadItem(item, signal) {
+  return async (dispatch, getState, { firebase, userId, unsyncedStorage, waitForWrites }) => {
+    const context = { firestore: firebase.firestore, userId };
+    const isCurrent = () => !signal.aborted && selectQueueItem(getState(), item.sessionId) === item;
+
+    // Storage goes first, so that a relaunch never reopens a session that the server has finished.
+    await waitForWrites();
+    const writes = await createWrites(context, item, unsyncedStorage);
+    try {
+      for (const write of writes) {
+        if (isCurrent()) await write();
+      }
+    } catch (error) {
+      if (!isCurrent()) return;
+      if (isTransientError(error)) throw error;
+
+      // With invalid credentials this read fails too, so they never count as a rejection.
+      const isDeleted = await hasTombstone(context, item.sessionId);
+      if (!isCurrent()) return;
+      dispatch(isDeleted ? applyRemoteDeletions([item.sessionId]) : rejectItem(item));
+      return;
+    }
+    if (isCurrent()) dispatch(confirmItem(item));
+  };
+}
