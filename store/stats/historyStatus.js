@@ -1,0 +1,17 @@
+import { selectIsOnline } from '../deviceSlice';
+import { selectHasDownloadedSessions, selectSessionsStatus } from '../sessions/sessionSelectors';
+import { selectHasDownloadFailed } from '../sync/syncSlice';
+
+/**
+ * Returns 'complete' when the store holds the user's whole history. Otherwise returns the reason:
+ * 'reading' or 'readError' for the device's storage, and 'downloading', 'offline' or
+ * 'downloadError' for this device's first download.
+ */
+export function selectHistoryStatus(state) {
+  const storageStatus = selectSessionsStatus(state);
+  if (storageStatus === 'loading') return 'reading';
+  if (storageStatus === 'error') return 'readError';
+  if (selectHasDownloadedSessions(state)) return 'complete';
+  if (!selectIsOnline(state)) return 'offline';
+  return selectHasDownloadFailed(state) ? 'downloadError' : 'downloading';
+}
