@@ -26,7 +26,10 @@ function createNativeProject(platform, directories) {
     // A file named like picker.ios.test.js runs only on that platform.
     testPathIgnorePatterns: [`\\.(?!${platform})(ios|android)\\.test\\.js$`],
     testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/node_modules/@react-native-google-signin/google-signin/jest/build/jest/setup.js',
+    ],
     setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/setupNative.js`, `${SUPPORT_DIRECTORY}/setup.js`],
   };
 }

@@ -1,19 +1,14 @@
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
-import { APP_MARK } from '../../constants/appMark';
-import { COLORS } from '../../constants/theme';
+import mark from '../../constants/appMark.json';
 
+/** The lane, the three-point line and a spot beyond it. `npm run icons` draws the same mark. */
 export function AppMark({ size = 64 }) {
   return (
-    <Svg width={size} height={size} viewBox={`0 0 ${APP_MARK.size} ${APP_MARK.size}`} aria-hidden>
-      <Rect width="100%" height="100%" rx={APP_MARK.cornerRadius} fill={COLORS.primary} />
-      <Path
-        d={APP_MARK.linePath}
-        fill="none"
-        stroke={COLORS.background}
-        strokeWidth={APP_MARK.lineWidth}
-      />
-      <Circle {...APP_MARK.spot} fill={COLORS.text} />
+    <Svg width={size} height={size} viewBox={`0 0 ${mark.size} ${mark.size}`} aria-hidden>
+      <Rect width={mark.size} height={mark.size} rx={mark.cornerRadius} fill={mark.colors.tile} />
+      <Path d={mark.linePath} fill="none" stroke={mark.colors.line} strokeWidth={mark.lineWidth} />
+      <Circle {...mark.spot} fill={mark.colors.spot} />
     </Svg>
   );
 }

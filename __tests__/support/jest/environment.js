@@ -17,8 +17,9 @@ const DEFAULT_VARIABLES = {
 };
 
 module.exports = class EmulatorTestEnvironment extends TestEnvironment {
-  async setup() {
-    await super.setup();
+  // Not in setup(), which runs after the preset's setup files have read the variables.
+  constructor(config, context) {
+    super(config, context);
     for (const [name, value] of Object.entries(DEFAULT_VARIABLES)) {
       this.global.process.env[name] ??= value;
     }

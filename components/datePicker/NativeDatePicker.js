@@ -7,7 +7,7 @@ import { getDayStartTime, getLocalDate } from '../../utils/dates';
 import { Button } from '../common/Button';
 import { BottomSheet } from '../overlay/BottomSheet';
 
-/** The system calendar in a sheet that is open while mounted. Dates are YYYY-MM-DD. */
+/** The iOS calendar in a sheet that is open while mounted. Dates are YYYY-MM-DD. */
 export function NativeDatePicker({ value, minimumDate, onConfirm, onDismiss }) {
   const [selectedDate, setSelectedDate] = useState(value);
 

@@ -1,0 +1,114 @@
+import fc from 'fast-check';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import {
+  discardLiveSession,
+  finishLiveSession,
+  startLiveSession,
+} from '../../../store/liveSession/lifecycleThunks';
+import { selectLiveSessionId } from '../../../store/liveSession/liveSessionSelectors';
+import { chooseZone, logSet, undoLastEntry } from '../../../store/liveSession/loggingThunks';
+import { selectAllSessions } from '../../../store/sessions/sessionSelectors';
+import { deleteSession, keepUnfinishedSession } from '../../../store/sessions/sessionThunks';
+import { HOUR_MS } from '../../../utils/dates';
+import { countsArbitrary, createCommandArbitrary, zoneIdArbitrary } from './arbitraries';
+import { waitForStorage } from './localStore';
+import { createLocalAssignment, startAssignment } from './sessionActions';
+import { interruptStorageAfter } from './storageFaults';
+
+const ASSIGNMENT = createLocalAssignment([{ zoneIds: [1, 2, 3, 4, 5, 6, 7] }, {}]);
+
+/**
+ * Each command acts on a device and on the model that the device is compared with. model.sessions
+ * maps each saved session's id to its entries. model.liveEntries lists this device's live entries.
+ */
+export const FAULT_COMMANDS = {
+  logEntry(device, model, { isAssigned, zoneId, counts }) {
+    if (device.select(selectLiveSessionId) === null) {
+      if (isAssigned) startAssignment(device, ASSIGNMENT);
+      else device.dispatch(startLiveSession());
+    }
+    device.dispatch(chooseZone(zoneId));
+    device.dispatch(logSet(counts));
+    model.liveEntries.push({ zoneId, ...counts });
+  },
+
+  undoEntry(device, model) {
+    device.dispatch(undoLastEntry());
+    model.liveEntries.pop();
+  },
+
+  finishSession(device, model) {
+    const sessionId = device.dispatch(finishLiveSession());
+    if (model.liveEntries.length > 0) model.sessions.set(sessionId, model.liveEntries.splice(0));
+  },
+
+  /** The session may come back live or finished. Either way it must keep every entry. */
+  async killDuringFinish(device, model, { keyCount }) {
+    await waitForStorage();
+    const interruption = interruptStorageAfter(device.storage, keyCount);
+    FAULT_COMMANDS.finishSession(device, model);
+    await device.kill();
+    interruption.restore();
+    await device.launch();
+    device.dispatch(finishLiveSession());
+  },
+
+  discardSession(device, model) {
+    device.dispatch(discardLiveSession());
+    model.liveEntries.length = 0;
+  },
+
+  deleteSession(device, model, { sessionIndex }) {
+    const sessions = device.select(selectAllSessions).filter(({ id }) => model.sessions.has(id));
+    if (sessions.length === 0) return;
+    const { id } = sessions[sessionIndex % sessions.length];
+    device.dispatch(deleteSession(id));
+    model.sessions.delete(id);
+  },
+
+  keepUnfinishedSessions(device) {
+    for (const { id } of device.select(selectAllSessions))
+      device.dispatch(keepUnfinishedSession(id));
+  },
+
+  async completeUploads(device) {
+    await device.goOnline();
+    await device.waitForUploads();
+  },
+
+  goOffline: (device) => device.goOffline(),
+  dropPackets: (device) => device.setFirestoreReachable(false),
+  goOnline: (device) => device.goOnline(),
+  relaunchApp: (device) => device.relaunch(),
+  changeClock: (device, model, { hourCount }) => device.clock.advance(hourCount * HOUR_MS),
+  waitBriefly: (device, model, { durationMs }) => sleep(durationMs),
+};
+
+function createWeightedCommand(weight, type, fields) {
+  return { weight, arbitrary: createCommandArbitrary(type, { deviceIndex: fc.nat(1), ...fields }) };
+}
+
+export const faultSequenceArbitrary = fc.array(
+  fc.oneof(
+    createWeightedCommand(10, 'logEntry', {
+      isAssigned: fc.boolean(),
+      zoneId: zoneIdArbitrary,
+      counts: countsArbitrary,
+    }),
+    createWeightedCommand(1, 'undoEntry'),
+    createWeightedCommand(4, 'finishSession'),
+    createWeightedCommand(1, 'killDuringFinish', { keyCount: fc.nat(2) }),
+    createWeightedCommand(1, 'discardSession'),
+    createWeightedCommand(3, 'deleteSession', { sessionIndex: fc.nat() }),
+    createWeightedCommand(1, 'keepUnfinishedSessions'),
+    createWeightedCommand(2, 'completeUploads'),
+    createWeightedCommand(1, 'goOffline'),
+    createWeightedCommand(1, 'dropPackets'),
+    createWeightedCommand(2, 'goOnline'),
+    createWeightedCommand(2, 'relaunchApp'),
+    createWeightedCommand(1, 'changeClock', { hourCount: fc.integer({ min: -24, max: 24 }) }),
+    createWeightedCommand(4, 'waitBriefly', { durationMs: fc.nat(60) }),
+  ),
+  { minLength: 8, maxLength: 32, size: 'max' },
+);

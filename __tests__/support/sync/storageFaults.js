@@ -1,0 +1,58 @@
+import { STORAGE_KEY_PREFIX } from '../../../services/userStorage';
+
+export const CORRUPT_TEXT = '{"attempts":3,"mak';
+
+const UNSYNCED_KEY_PATTERN = /:(draft|entry|queue):/;
+
+export function getStorageKey(userId, key) {
+  return `${STORAGE_KEY_PREFIX}${userId}:${key}`;
+}
+
+export function getUnsyncedKeys(storage) {
+  return [...storage.items.keys()].filter((key) => UNSYNCED_KEY_PATTERN.test(key));
+}
+
+export function corruptRecord({ storage, userId }, key, text = CORRUPT_TEXT) {
+  const storageKey = getStorageKey(userId, key);
+  if (!storage.items.has(storageKey)) throw new Error(`storage has no key "${storageKey}"`);
+  storage.items.set(storageKey, text);
+}
+
+/** Replaces methods of storage. Returns a function that restores them. */
+function replaceMethods(storage, methods) {
+  const originalStorage = { ...storage };
+  Object.assign(storage, methods);
+  return () => Object.assign(storage, originalStorage);
+}
+
+/** Makes every write fail, while reads and removals work. Returns a function that frees space. */
+export function fillStorage(storage) {
+  const rejectWrite = () => Promise.reject(new Error('database or disk is full (SQLITE_FULL)'));
+  return replaceMethods(storage, { setItem: rejectWrite, multiSet: rejectWrite });
+}
+
+/**
+ * Lets multiSet and multiRemove change keyCount more keys, one at a time as on iOS. After that they
+ * never settle, as if the process had died. Returns `{ isInterrupted, restore() }`.
+ */
+export function interruptStorageAfter(storage, keyCount) {
+  const interruption = { isInterrupted: false };
+  let remainingKeyCount = keyCount;
+
+  function interruptMethod(method) {
+    return async (changes) => {
+      const allowedChanges = changes.slice(0, remainingKeyCount);
+      remainingKeyCount -= allowedChanges.length;
+      await method(allowedChanges);
+      if (allowedChanges.length === changes.length) return;
+      interruption.isInterrupted = true;
+      await new Promise(() => {});
+    };
+  }
+
+  interruption.restore = replaceMethods(storage, {
+    multiSet: interruptMethod(storage.multiSet),
+    multiRemove: interruptMethod(storage.multiRemove),
+  });
+  return interruption;
+}

@@ -1,0 +1,66 @@
+import { createUserStore } from '../../../store/createUserStore';
+import {
+  selectAllSessions,
+  selectHasDownloadedSessions,
+  selectSessionsStatus,
+} from '../../../store/sessions/sessionSelectors';
+import { startUserServices } from '../../../store/startUserServices';
+import { selectQueue } from '../../../store/sync/syncSlice';
+import { createDevice } from '../device';
+import { testTeardown } from '../teardown';
+import { waitUntil } from '../waitUntil';
+import { waitForStorage } from './localStore';
+
+/** A device that runs the real store and its background work, without screens. Not launched yet. */
+export function createSyncDevice(account, options) {
+  const device = createDevice(account, options);
+  let store = null;
+  let stopServices = null;
+  testTeardown.addCallback(() => stopServices?.());
+
+  return Object.assign(device, {
+    userId: account.id,
+    dispatch: (action) => store.dispatch(action),
+    select: (selector, ...values) => selector(store.getState(), ...values),
+
+    /** Resolves when the live session and the history have been read from storage. */
+    async launch() {
+      store = createUserStore(await device.start(), account.id);
+      stopServices = store.dispatch(startUserServices());
+      await waitForStorage();
+      await waitUntil(() => device.select(selectSessionsStatus) !== 'loading');
+    },
+
+    async kill() {
+      await waitForStorage();
+      device.dependencies.storage.close();
+      stopServices();
+      await device.stop();
+    },
+
+    async relaunch() {
+      await device.kill();
+      await device.launch();
+    },
+
+    waitForUploads: () => waitUntil(() => expect(device.select(selectQueue)).toEqual([])),
+
+    /**
+     * Polls check(sessions) as waitUntil does. Each poll returns to the foreground, which downloads,
+     * because the emulator can drop a listener's update.
+     */
+    waitForSessions: (check) =>
+      waitUntil(() => {
+        device.appState.setState('active');
+        return check(device.select(selectAllSessions));
+      }),
+  });
+}
+
+/** Launches a new device, and resolves when its first download has completed. */
+export async function launchSyncDevice(account, options) {
+  const device = createSyncDevice(account, options);
+  await device.launch();
+  await waitUntil(() => device.select(selectHasDownloadedSessions));
+  return device;
+}
