@@ -2,8 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { TabButton } from '../components/layout/TabButton';
 import { COLORS, SPACING } from '../constants/theme';
+import { useNotStartedCount } from '../hooks/assignments/useNotStartedCount';
+import { ROUTES } from './routes';
 
 export function TabBar({ state, descriptors, navigation, insets }) {
+  const notStartedCount = useNotStartedCount();
+
   function selectTab(route, isSelected) {
     // The tab's stack listens for tabPress, and returns to its first screen when already selected.
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -23,6 +27,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
             key={route.key}
             title={title}
             icon={icon}
+            badgeCount={route.name === ROUTES.teamsTab ? notStartedCount : 0}
             isSelected={isSelected}
             onPress={() => selectTab(route, isSelected)}
           />

@@ -1,0 +1,88 @@
+import { COLORS } from '../../constants/theme';
+import { formatDueDate, formatRepProgress } from '../../utils/assignments/labels';
+import { getSessionOptions } from '../../utils/assignments/playerAssignments';
+import { Card } from '../common/Card';
+import { IconSquare } from '../common/IconSquare';
+import { Banner } from '../feedback/Banner';
+import { Skeleton } from '../feedback/Skeleton';
+import { SectionHeader } from '../layout/SectionHeader';
+import { CardHeading } from './CardHeading';
+import { DuePill } from './DuePill';
+import { RepProgressBar } from './RepProgressBar';
+
+function TodayAssignmentCard({ assignment, today, onStart }) {
+  const { workout, teamName, dueDate, state, drillTotals } = assignment;
+  const subtitle = `${teamName} · ${formatRepProgress(workout.drills, drillTotals)}`;
+  const action = state === 'notStarted' ? 'Start' : 'Resume';
+
+  return (
+    <Card
+      aria-label={`${action} ${workout.name}, ${subtitle}, ${formatDueDate(dueDate, today)}`}
+      onPress={() => onStart(getSessionOptions(assignment))}
+    >
+      <CardHeading
+        title={workout.name}
+        subtitle={subtitle}
+        trailing={<DuePill dueDate={dueDate} today={today} />}
+      />
+      <RepProgressBar drills={workout.drills} drillTotals={drillTotals} />
+    </Card>
+  );
+}
+
+function TodayFallback({ status, onRetry }) {
+  if (status === 'offline') {
+    return <Banner variant="offline" message="Assignments will load when you reconnect" />;
+  }
+  if (status === 'error') {
+    return (
+      <Banner
+        variant="error"
+        message="Couldn't load your assignments"
+        actionLabel="Retry"
+        onAction={onRetry}
+      />
+    );
+  }
+  return <Skeleton blockHeights={[89]} />;
+}
+
+/**
+ * Home's "Today" section, which only a team's player has. onStart receives
+ * `{ workout, assignmentId, teamId }`.
+ */
+export function TodayAssignments({
+  assignments,
+  isPlayer,
+  today,
+  status,
+  onRetry,
+  onStart,
+  onOpenAll,
+}) {
+  if (!isPlayer) return null;
+
+  return (
+    <>
+      <SectionHeader title="Today" actionLabel="All assignments" onAction={onOpenAll} />
+      {!assignments && <TodayFallback status={status} onRetry={onRetry} />}
+      {assignments?.length === 0 && (
+        <Card>
+          <CardHeading
+            leading={<IconSquare icon="check-bold" color={COLORS.success} />}
+            title="You're all caught up"
+            subtitle="New workouts from your coach land here"
+          />
+        </Card>
+      )}
+      {assignments?.map((assignment) => (
+        <TodayAssignmentCard
+          key={assignment.id}
+          assignment={assignment}
+          today={today}
+          onStart={onStart}
+        />
+      ))}
+    </>
+  );
+}

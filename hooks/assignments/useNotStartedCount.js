@@ -1,0 +1,7 @@
+import { usePendingAssignments } from './usePlayerAssignments';
+
+/** Returns the number of the user's active assignments that have no shots yet. */
+export function useNotStartedCount() {
+  const { assignments = [] } = usePendingAssignments();
+  return assignments.filter((assignment) => assignment.state === 'notStarted').length;
+}

@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+
+import { isExpired } from '../../functions/domain/assignments.js';
+import { createOwnActiveSubscriptions } from '../../store/assignments/playerSubscriptions';
+import {
+  selectHasDownloadedSessions,
+  selectSessionsByAssignmentId,
+  selectSessionsStatus,
+} from '../../store/sessions/sessionSelectors';
+import { createPlayerAssignments } from '../../utils/assignments/playerAssignments';
+import { useMemberships } from '../useMemberships';
+import { combineStatuses, useSubscriptions } from '../useSubscription';
+import { useToday } from '../useToday';
+
+const NO_RECORDS = [];
+
+function selectHasWholeHistory(state) {
+  return selectSessionsStatus(state) === 'ready' && selectHasDownloadedSessions(state);
+}
+
+/**
+ * Returns the user's assignments that are active on the server, and those of pastRecords, with the
+ * progress that the device computes. assignments is undefined until known.
+ */
+export function usePlayerAssignments(pastRecords = NO_RECORDS) {
+  const today = useToday();
+  const { memberships, ...membershipsResult } = useMemberships();
+  const isPlayer = memberships?.some((membership) => membership.role === 'player') ?? false;
+  const { dataList, status, retry } = useSubscriptions(
+    isPlayer ? createOwnActiveSubscriptions(today) : [],
+  );
+  const sessionsByAssignmentId = useSelector(selectSessionsByAssignmentId);
+  const hasWholeHistory = useSelector(selectHasWholeHistory);
+
+  const assignments = useMemo(() => {
+    if (!memberships || dataList.includes(undefined)) return undefined;
+    const records = [...pastRecords, ...dataList.flat()];
+    return createPlayerAssignments({
+      records,
+      memberships,
+      sessionsByAssignmentId,
+      hasWholeHistory,
+    });
+  }, [dataList, hasWholeHistory, memberships, pastRecords, sessionsByAssignmentId]);
+
+  return {
+    assignments,
+    isPlayer,
+    today,
+    status: combineStatuses([membershipsResult.status, status]),
+    retry() {
+      membershipsResult.retry();
+      retry();
+    },
+  };
+}
+
+/** Like usePlayerAssignments, without those that have expired or that this device has completed. */
+export function usePendingAssignments() {
+  const { assignments, today, ...result } = usePlayerAssignments();
+  const isPending = ({ state, dueDate }) => state !== 'completed' && !isExpired(dueDate, today);
+  return { assignments: assignments?.filter(isPending), today, ...result };
+}
