@@ -5,15 +5,19 @@ import {
   subscriptionDisconnected,
   subscriptionFailed,
   subscriptionOpened,
+  subscriptionRetried,
   subscriptionUpdated,
+  subscriptionWriteConfirmed,
 } from './subscriptionsSlice';
 
 // A connected listener also reports stale snapshots briefly, while it catches up with the server.
 const STALE_TIMEOUT_MS = 2000;
+// Firestore reports nothing until Firebase Auth has started, which takes 60 s on a silent network.
+const FIRST_SNAPSHOT_TIMEOUT_MS = 12_000;
 
 /**
  * Mirrors one Firestore listener into the store, and re-subscribes with backoff after an error.
- * The thunk returns `{ retry, close }`.
+ * The thunk returns `{ applyConfirmedWrite, retry, close }`.
  *
  * subscription has these fields:
  * - key: identifies the query and its arguments, such as `roster:${teamId}`
@@ -26,10 +30,29 @@ export function openSubscription({ key, isCached, subscribe }) {
     let timeoutId = null;
     let failureCount = 0;
     let isClosed = false;
+    let cachedJson;
 
     function scheduleTimeout(callback, delayMs) {
       clearTimeout(timeoutId);
       timeoutId = setTimeout(callback, delayMs);
+    }
+
+    // Unchanged data is not written again: on full storage, that would discard a valid cache.
+    function updateCache(data) {
+      if (!isCached) return;
+      const json = JSON.stringify(data);
+      if (json === cachedJson) return;
+      cachedJson = json;
+      writeCache(userStorage, key, data);
+    }
+
+    function discardCache() {
+      cachedJson = undefined;
+      if (isCached) removeCache(userStorage, key);
+    }
+
+    function scheduleDisconnection(delayMs) {
+      scheduleTimeout(() => dispatch(subscriptionDisconnected({ key })), delayMs);
     }
 
     const observer = {
@@ -37,16 +60,16 @@ export function openSubscription({ key, isCached, subscribe }) {
         clearTimeout(timeoutId);
         failureCount = 0;
         dispatch(subscriptionUpdated({ key, data }));
-        if (isCached) writeCache(userStorage, key, data);
+        updateCache(data);
       },
       onStale() {
-        scheduleTimeout(() => dispatch(subscriptionDisconnected({ key })), STALE_TIMEOUT_MS);
+        scheduleDisconnection(STALE_TIMEOUT_MS);
       },
       onError(error) {
         failureCount += 1;
         scheduleTimeout(startListener, calculateBackoffDelay(failureCount));
         dispatch(subscriptionFailed({ key, errorCode: error.code }));
-        if (isCached && error.code === 'permission-denied') removeCache(userStorage, key);
+        if (error.code === 'permission-denied') discardCache();
       },
     };
 
@@ -57,12 +80,14 @@ export function openSubscription({ key, isCached, subscribe }) {
 
     function startListener() {
       stopListener();
+      scheduleDisconnection(FIRST_SNAPSHOT_TIMEOUT_MS);
       unsubscribe = subscribe({ firestore: firebase.firestore, userId }, observer);
     }
 
     async function restoreAndListen() {
       const cachedData = isCached ? await readCache(userStorage, key) : undefined;
       if (isClosed) return;
+      cachedJson = JSON.stringify(cachedData);
       dispatch(subscriptionOpened({ key, cachedData }));
       startListener();
     }
@@ -70,8 +95,14 @@ export function openSubscription({ key, isCached, subscribe }) {
     restoreAndListen();
 
     return {
+      applyConfirmedWrite(data) {
+        dispatch(subscriptionWriteConfirmed({ key, data }));
+        updateCache(data);
+      },
       retry() {
-        if (failureCount > 0) startListener();
+        if (failureCount === 0) return;
+        dispatch(subscriptionRetried({ key }));
+        startListener();
       },
       close() {
         isClosed = true;

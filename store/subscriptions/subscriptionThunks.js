@@ -26,6 +26,12 @@ export function retainSubscription(subscription) {
   };
 }
 
+/** Shows data that the server has accepted, without waiting for a listener that may be reconnecting. */
+export function applyConfirmedWrite({ key }, data) {
+  return (dispatch, getState, { openSubscriptions }) =>
+    openSubscriptions.get(key)?.handle.applyConfirmedWrite(data);
+}
+
 export function retrySubscription(key) {
   return (dispatch, getState, { openSubscriptions }) => openSubscriptions.get(key)?.handle.retry();
 }

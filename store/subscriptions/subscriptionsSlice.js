@@ -11,6 +11,13 @@ export const subscriptionsSlice = createSlice({
     subscriptionUpdated(state, { payload: { key, data } }) {
       state[key] = { data, status: 'live', errorCode: null };
     },
+    subscriptionWriteConfirmed(state, { payload: { key, data } }) {
+      state[key].data = data;
+    },
+    subscriptionRetried(state, { payload: { key } }) {
+      state[key].status = 'loading';
+      state[key].errorCode = null;
+    },
     subscriptionDisconnected(state, { payload: { key } }) {
       state[key].status = 'offline';
     },
@@ -27,6 +34,8 @@ export const subscriptionsSlice = createSlice({
 export const {
   subscriptionOpened,
   subscriptionUpdated,
+  subscriptionWriteConfirmed,
+  subscriptionRetried,
   subscriptionDisconnected,
   subscriptionFailed,
   subscriptionClosed,
