@@ -1,8 +1,15 @@
 import { PROFILE_SUBSCRIPTION } from '../store/account/profile';
+import { useAccountStatus } from './account/useAccountStatus';
 import { useSubscription } from './useSubscription';
 
-/** profile is undefined until known, and null when the server confirms that none exists. */
+/**
+ * profile is null when the server confirms that none exists. It is undefined until known, and
+ * during a sign-out or deletion. The rules deny it (isDenied) once its deletion has started.
+ */
 export function useProfile() {
-  const { data, status, retry } = useSubscription(PROFILE_SUBSCRIPTION);
-  return { profile: data, status, retry };
+  const isActive = useAccountStatus() === 'active';
+  const { data, status, errorCode, retry } = useSubscription(
+    isActive ? PROFILE_SUBSCRIPTION : null,
+  );
+  return { profile: data, status, isDenied: errorCode === 'permission-denied', retry };
 }

@@ -1,11 +1,15 @@
-import { onAuthStateChanged, signInWithCredential } from 'firebase/auth';
+import { onAuthStateChanged, signInWithCredential, signOut } from 'firebase/auth';
 
 import { STORAGE_KEY_PREFIX } from './userStorage';
 
 const CURRENT_USER_ID_KEY = `${STORAGE_KEY_PREFIX}currentUserId`;
+// Long enough for the user to confirm in Apple's sheet.
+const REVOCATION_TIMEOUT_MS = 60_000;
 
 /**
- * Calls onChange with `{ id, email }`, or with null when signed out. Returns an unsubscribe function.
+ * Calls onChange with `{ id, email, displayName }`, or with null when signed out. Returns an
+ * unsubscribe function.
+ *
  * Firebase can take 60 s to report on a silent network, so the stored user id is reported first.
  * That id only speeds up a launch, so storage errors are ignored.
  */
@@ -14,14 +18,14 @@ export function subscribeToAuthUser(auth, storage, onChange) {
 
   storage.getItem(CURRENT_USER_ID_KEY).then(
     (userId) => {
-      if (userId && isStoredUserCurrent) onChange({ id: userId, email: null });
+      if (userId && isStoredUserCurrent) onChange({ id: userId, email: null, displayName: null });
     },
     () => {},
   );
 
   const unsubscribe = onAuthStateChanged(auth, (user) => {
     isStoredUserCurrent = false;
-    onChange(user && { id: user.uid, email: user.email });
+    onChange(user && { id: user.uid, email: user.email, displayName: user.displayName });
     const write = user
       ? storage.setItem(CURRENT_USER_ID_KEY, user.uid)
       : storage.removeItem(CURRENT_USER_ID_KEY);
@@ -36,4 +40,20 @@ export function subscribeToAuthUser(auth, storage, onChange) {
 
 export async function signIn(auth, credential) {
   await signInWithCredential(auth, credential);
+}
+
+export async function endAuthSession(auth, signInProvider) {
+  // The provider's session only preselects an account, so its result does not matter.
+  signInProvider.signOut().catch(() => {});
+  await signOut(auth);
+}
+
+/** Resolves when the revocation succeeds, fails or times out, so that it cannot block a deletion. */
+export async function revokeProviderAccess(auth, signInProvider) {
+  let timeoutId;
+  const timeout = new Promise((resolve) => {
+    timeoutId = setTimeout(resolve, REVOCATION_TIMEOUT_MS);
+  });
+  await Promise.race([signInProvider.revokeAccess(auth).catch(() => {}), timeout]);
+  clearTimeout(timeoutId);
 }

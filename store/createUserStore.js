@@ -2,6 +2,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
 import { createSessionStorage } from '../services/sessions/createSessionStorage';
 import { createUserStorage } from '../services/userStorage';
+import { accountSlice } from './account/accountSlice';
 import { preferencesSlice } from './account/preferencesSlice';
 import { calendarRead, deviceSlice, readCalendar } from './deviceSlice';
 import { liveSessionSlice } from './liveSession/liveSessionSlice';
@@ -43,6 +44,7 @@ export function createUserStore(dependencies, userId) {
 
   const store = configureStore({
     reducer: combineSlices(
+      accountSlice,
       deviceSlice,
       liveSessionSlice,
       preferencesSlice,

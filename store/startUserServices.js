@@ -1,3 +1,4 @@
+import { restorePendingDeletion } from './account/accountThunks';
 import { restorePreferences } from './account/preferencesSlice';
 import { monitorDevice } from './deviceSlice';
 import { closeAllSubscriptions } from './subscriptions/subscriptionThunks';
@@ -7,6 +8,7 @@ import { startSync, stopSync } from './sync/syncThunks';
 export function startUserServices() {
   return (dispatch) => {
     const stopDeviceMonitor = dispatch(monitorDevice());
+    dispatch(restorePendingDeletion());
     dispatch(restorePreferences());
     dispatch(startSync());
 

@@ -1,6 +1,7 @@
 import { subscribeToProfile, writeProfile } from '../../services/profileService';
 import { assertOnline } from '../requestThunks';
 import { selectSubscriptionData } from '../subscriptions/subscriptionsSlice';
+import { applyConfirmedWrite } from '../subscriptions/subscriptionThunks';
 
 export const PROFILE_SUBSCRIPTION = {
   key: 'profile',
@@ -16,6 +17,7 @@ export function selectProfile(state) {
 export function saveProfile(changes) {
   return async (dispatch, getState, { firebase, userId }) => {
     assertOnline(getState());
-    await writeProfile(firebase.firestore, userId, changes);
+    const profile = await writeProfile(firebase.firestore, userId, changes);
+    dispatch(applyConfirmedWrite(PROFILE_SUBSCRIPTION, profile));
   };
 }

@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { useToast } from '../../contexts/ToastContext';
+import { signOutUser } from '../../store/account/accountThunks';
+import { selectQueue } from '../../store/sync/syncSlice';
+
+/** Sign-out and its confirmation. dialogProps is for SignOutDialog, and is null while it is closed. */
+export function useSignOut() {
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const [isConfirming, setIsConfirming] = useState(false);
+  // The queue changes with each checkpoint, which must not render a hidden Settings screen.
+  const unsyncedSessionCount = useSelector((state) =>
+    isConfirming ? selectQueue(state).length : 0,
+  );
+
+  function signOut() {
+    setIsConfirming(false);
+    dispatch(signOutUser()).catch(() => showToast("Couldn't sign out. Try again.", 'error'));
+  }
+
+  return {
+    signOut,
+    openDialog: () => setIsConfirming(true),
+    dialogProps: isConfirming
+      ? { unsyncedSessionCount, onConfirm: signOut, onCancel: () => setIsConfirming(false) }
+      : null,
+  };
+}

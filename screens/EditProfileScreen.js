@@ -1,0 +1,55 @@
+import { ProfileFields } from '../components/account/ProfileFields';
+import { Button } from '../components/common/Button';
+import { RequestErrorBanner } from '../components/feedback/RequestErrorBanner';
+import { NavigationBar } from '../components/layout/NavigationBar';
+import { Screen } from '../components/layout/Screen';
+import { ScreenTitle } from '../components/layout/ScreenTitle';
+import { ConfirmDialog } from '../components/overlay/ConfirmDialog';
+import { useToast } from '../contexts/ToastContext';
+import { useProfileForm } from '../hooks/account/useProfileForm';
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { useProfile } from '../hooks/useProfile';
+
+export function EditProfileScreen({ navigation }) {
+  const showToast = useToast();
+  const { profile } = useProfile();
+  const form = useProfileForm(profile, handleSaved);
+  const guard = useDiscardGuard(form.isDirty);
+
+  function handleSaved() {
+    showToast('Profile saved');
+    guard.disableGuard();
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <Screen
+      header={<NavigationBar onBack={navigation.goBack} />}
+      footer={
+        <>
+          <RequestErrorBanner message={form.errorMessage} />
+          <Button label="Save" isLoading={form.isPending} onPress={form.submit} />
+        </>
+      }
+    >
+      <ScreenTitle title="Edit Profile" subtitle="A new name shows on all your teams." />
+      <ProfileFields
+        control={form.control}
+        onSubmitName={form.focusEmail}
+        onSubmitEmail={form.submit}
+      />
+      {guard.isConfirming && (
+        <ConfirmDialog
+          icon="pencil-off-outline"
+          title="Discard changes?"
+          message="Your edits to your name and e-mail haven't been saved."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          isDestructive
+          onConfirm={guard.confirmDiscard}
+          onCancel={guard.cancelDiscard}
+        />
+      )}
+    </Screen>
+  );
+}
