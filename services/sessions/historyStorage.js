@@ -45,20 +45,29 @@ export function createHistoryStorage({ reader, writer, userId }) {
     /** Resolves to `{ sessions, tombstones, hasDownloaded }`, or null before the first page. */
     readCursors: () => reader.readRecord(CURSORS_KEY, cursorsRecordSchema),
 
+    /** Resolves to the sessions among keys, and removes the workouts that none of them uses. */
     async readSessions(keys) {
       const workoutKeys = filterKeys(keys, WORKOUT_PREFIX);
-      const workouts = new Map();
-      for (const [key, record] of await reader.readRecords(workoutKeys, workoutRecordSchema)) {
-        workouts.set(getKeyId(key), decodeWorkout(record));
-        workoutRecordIdsByContent.set(JSON.stringify(record), getKeyId(key));
+      const sessionKeys = filterKeys(keys, SESSION_PREFIX);
+      const workoutRecords = await reader.readRecords(workoutKeys, workoutRecordSchema);
+      const sessionRecords = await reader.readRecords(sessionKeys, sessionRecordSchema);
+
+      const usedWorkouts = new Map();
+      function getWorkout(workoutRecordId) {
+        const record = workoutRecords.get(WORKOUT_PREFIX + workoutRecordId);
+        if (record && !usedWorkouts.has(workoutRecordId)) {
+          usedWorkouts.set(workoutRecordId, decodeWorkout(record));
+          workoutRecordIdsByContent.set(JSON.stringify(record), workoutRecordId);
+        }
+        return usedWorkouts.get(workoutRecordId);
       }
 
-      const getWorkout = (workoutRecordId) => workouts.get(workoutRecordId);
-      const sessionKeys = filterKeys(keys, SESSION_PREFIX);
-      const records = await reader.readRecords(sessionKeys, sessionRecordSchema);
-      return [...records].map(([key, record]) =>
+      const sessions = [...sessionRecords].map(([key, record]) =>
         decodeSession({ id: getKeyId(key), userId, record, getWorkout }),
       );
+      const isUnused = (key) => !usedWorkouts.has(getKeyId(key));
+      writer.removeInOrder([[...workoutRecords.keys()].filter(isUnused)]);
+      return sessions;
     },
 
     /** The cursors go first, so that an interruption leads to a full download. */

@@ -5,6 +5,8 @@
  */
 export function createRecordWriter(userStorage, onStatus) {
   const failedRecords = new Map();
+  // A removal also succeeds on full storage, so only a stored value resets this.
+  let hasFailure = false;
   let lastOperation = Promise.resolve(true);
 
   async function applyRecords(records) {
@@ -12,7 +14,10 @@ export function createRecordWriter(userStorage, onStatus) {
       .filter(([, value]) => value !== null)
       .map(([key, value]) => [key, JSON.stringify(value)]);
     const removedKeys = records.filter(([, value]) => value === null).map(([key]) => key);
-    if (pairs.length > 0) await userStorage.multiSet(pairs);
+    if (pairs.length > 0) {
+      await userStorage.multiSet(pairs);
+      hasFailure = false;
+    }
     if (removedKeys.length > 0) await userStorage.multiRemove(removedKeys);
   }
 
@@ -22,11 +27,14 @@ export function createRecordWriter(userStorage, onStatus) {
     for (const [key] of records) failedRecords.delete(key);
   }
 
-  function tryOperation(operation) {
-    return operation().then(
-      () => true,
-      () => false,
-    );
+  async function tryOperation(operation) {
+    try {
+      await operation();
+      return true;
+    } catch {
+      hasFailure = true;
+      return false;
+    }
   }
 
   function enqueueOperation(operation) {
@@ -35,7 +43,7 @@ export function createRecordWriter(userStorage, onStatus) {
       if (isSuccessful && failedRecords.size > 0) {
         await tryOperation(() => applyRetriedRecords([...failedRecords]));
       }
-      onStatus(!isSuccessful || failedRecords.size > 0);
+      onStatus(hasFailure);
       return isSuccessful;
     });
     return lastOperation;

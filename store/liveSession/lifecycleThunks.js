@@ -1,3 +1,4 @@
+import { getDrillTotals } from '../../functions/domain/progress.js';
 import { shotCountsSchema } from '../../functions/domain/schemas.js';
 import { sumTotalsByKey } from '../../functions/domain/totals.js';
 import { readCache } from '../../services/cacheStorage';
@@ -32,6 +33,14 @@ function copyWorkout(workout) {
 function sumEarlierDrillTotals(state, assignmentId) {
   const sessions = selectAssignmentSessions(state, assignmentId);
   return sumTotalsByKey(sessions.map((session) => session.drillTotals));
+}
+
+function hasSameDrillTotals(drills, firstDrillTotals, secondDrillTotals) {
+  return drills.every((drill) => {
+    const first = getDrillTotals(drill, firstDrillTotals);
+    const second = getDrillTotals(drill, secondDrillTotals);
+    return first.attempts === second.attempts && first.makes === second.makes;
+  });
 }
 
 function closeLiveSession() {
@@ -123,7 +132,7 @@ export function refreshEarlierDrillTotals() {
     if (!session?.assignmentId) return;
 
     const drillTotals = sumEarlierDrillTotals(getState(), session.assignmentId);
-    if (JSON.stringify(drillTotals) === JSON.stringify(session.earlierDrillTotals)) return;
+    if (hasSameDrillTotals(session.workout.drills, drillTotals, session.earlierDrillTotals)) return;
     dispatch(earlierDrillTotalsChanged(drillTotals));
     unsyncedStorage.saveDraft(selectLiveSession(getState()));
   };

@@ -73,7 +73,8 @@ function findIncompleteDrill(session) {
   const { drills } = session.workout;
   const drillTotals = sumTotalsByKey([session.earlierDrillTotals, session.drillTotals]);
   const currentIndex = drills.findIndex((drill) => drill.id === session.selection.drillId);
-  return [...drills.slice(currentIndex), ...drills.slice(0, currentIndex)].find(
+  const startIndex = Math.max(currentIndex, 0);
+  return [...drills.slice(startIndex), ...drills.slice(0, startIndex)].find(
     (drill) => !isDrillComplete(drill, drillTotals),
   );
 }
@@ -98,10 +99,7 @@ export function createLiveSession(draft, entries = []) {
   };
   for (const entry of entries) pushEntry(session, entry);
   if (session.workout) {
-    const drillTotals = sumTotalsByKey([session.earlierDrillTotals, session.drillTotals]);
-    const { drills } = session.workout;
-    const firstDrill = drills.find((drill) => !isDrillComplete(drill, drillTotals)) ?? drills[0];
-    setCurrentDrill(session, firstDrill);
+    setCurrentDrill(session, findIncompleteDrill(session) ?? session.workout.drills[0]);
   }
   return session;
 }
