@@ -1,4 +1,4 @@
-import { addDays, getDayStartTime, getPeriodStartTime } from '../dates';
+import { addDays, getDayStartTime } from '../dates';
 
 /** dayCount is the number of local calendar days, today included, or null for no limit. */
 export const PERIODS = {
@@ -7,14 +7,16 @@ export const PERIODS = {
   last30Days: { id: 'last30Days', label: '30 days', dayCount: 30 },
 };
 
-/** Returns the sessions whose startedAt is at or after startTime, and before endTime. */
-export function filterSessionsByTime(sessions, startTime, endTime) {
+/** Returns the sessions that started in the dayCount local days that begin with startDate. */
+export function filterSessionsByDays(sessions, startDate, dayCount) {
+  const startTime = getDayStartTime(startDate);
+  const endTime = getDayStartTime(addDays(startDate, dayCount));
   return sessions.filter(({ startedAt }) => startedAt >= startTime && startedAt < endTime);
 }
 
 /** Returns the sessions that started in period, which is a value of PERIODS. */
 export function filterSessionsByPeriod(sessions, period, today) {
-  if (period.dayCount === null) return sessions;
-  const startTime = getPeriodStartTime(today, period.dayCount);
-  return filterSessionsByTime(sessions, startTime, getDayStartTime(addDays(today, 1)));
+  const { dayCount } = period;
+  if (dayCount === null) return sessions;
+  return filterSessionsByDays(sessions, addDays(today, 1 - dayCount), dayCount);
 }

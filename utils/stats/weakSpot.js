@@ -3,7 +3,7 @@ import { calculatePointsPerShot } from './shotValues';
 
 export const MIN_WEAK_SPOT_ATTEMPTS = 20;
 
-const WEAK_SPOT_REP_TARGET = 50;
+const ZONE_REP_TARGET = 50;
 const FIELD_GOAL_ZONES = ZONES.filter((zone) => zone.region !== 'ft');
 
 /** Returns `{ zoneId, totals }` for each field-goal zone with attempts, most attempts first. */
@@ -31,13 +31,18 @@ export function findMostAttemptedZone(zoneTotals) {
 }
 
 /** Returns a workout of one 50-shot drill in zoneId. */
-export function createWeakSpotWorkout(zoneId) {
+export function createZoneWorkout(zoneId) {
   const { name } = getZone(zoneId);
   return {
-    id: `weak-spot-${zoneId}`,
-    name: `Weak spot: ${name}`,
+    id: `zone-practice-${zoneId}`,
+    name: `${name} practice`,
     drills: [
-      { id: 'drill-1', name, zoneIds: [zoneId], repTarget: WEAK_SPOT_REP_TARGET, makeTarget: null },
+      { id: 'drill-1', name, zoneIds: [zoneId], repTarget: ZONE_REP_TARGET, makeTarget: null },
     ],
   };
+}
+
+export function createWeakSpotWorkout(zoneId) {
+  const { drills } = createZoneWorkout(zoneId);
+  return { id: `weak-spot-${zoneId}`, name: `Weak spot: ${getZone(zoneId).name}`, drills };
 }
