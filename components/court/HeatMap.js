@@ -2,6 +2,8 @@ import { COLORS, COURT_COLORS } from '../../constants/theme';
 import { calculateFieldGoalPercentage, EMPTY_TOTALS } from '../../functions/domain/totals.js';
 import { describeTotals, formatTotals, NO_VALUE } from '../../utils/format';
 import { getHeatColor, MIN_SAMPLE_ATTEMPTS } from '../../utils/heatScale';
+import { formatDifference } from '../../utils/stats/percentages';
+import { calculateProDifference, getProDifferenceColor } from '../../utils/stats/proAverages';
 import { Court } from './Court';
 
 const LOW_SAMPLE_LABEL = 'low sample';
@@ -17,14 +19,26 @@ function getLowSampleAppearance(totals) {
   };
 }
 
+function getProComparisonAppearance(zoneId, totals) {
+  const difference = calculateProDifference(zoneId, totals);
+  const color = getProDifferenceColor(difference);
+  return {
+    fill: color.fill,
+    textColor: color.text,
+    headline: formatDifference(difference),
+    caption: formatTotals(totals),
+    description: `${describeTotals(totals)}, ${formatDifference(difference)} vs. pros`,
+  };
+}
+
 /**
- * The court with each zone's FG% and counts, coloured by getColor(totals, zoneId).
+ * The court with each zone's counts and FG%, or its distance from the NBA average.
  * One session's map sets isSingleSession, and gives FG% however few the attempts.
  */
 export function HeatMap({
   zoneTotals,
   isSingleSession = false,
-  getColor = getHeatColor,
+  isComparedWithPros = false,
   onZonePress,
 }) {
   function getZoneAppearance(zoneId) {
@@ -36,7 +50,9 @@ export function HeatMap({
     if (totals.attempts === 0)
       return { ...GREY_ZONE, headline: NO_VALUE, isSmall: true, description };
 
-    const color = getColor(totals, zoneId);
+    if (isComparedWithPros) return getProComparisonAppearance(zoneId, totals);
+
+    const color = getHeatColor(totals);
     return {
       fill: color.fill,
       textColor: color.text,

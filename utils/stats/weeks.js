@@ -1,23 +1,11 @@
-import {
-  calculateFieldGoalPercentage,
-  subtractTotals,
-  sumTotals,
-} from '../../functions/domain/totals.js';
+import { subtractTotals, sumTotals } from '../../functions/domain/totals.js';
 import { addDays, getWeekStartDate } from '../dates';
 import { MIN_SAMPLE_ATTEMPTS } from '../heatScale';
-import { subtractPercentages } from './percentages';
+import { calculatePercentageChange } from './percentages';
 import { filterSessionsByDays } from './periods';
 
-export const TREND_WEEK_COUNT = 8;
-
+const TREND_WEEK_COUNT = 8;
 const DAYS_PER_WEEK = 7;
-
-function calculatePercentageChange(earlierTotals, laterTotals) {
-  return subtractPercentages(
-    calculateFieldGoalPercentage(laterTotals),
-    calculateFieldGoalPercentage(earlierTotals),
-  );
-}
 
 /** Returns `{ date, attempts }` for each day of today's week, Monday first. */
 export function calculateDailyAttempts(sessions, today) {
