@@ -41,10 +41,10 @@ export const ROUTES = {
   playerSession: 'PlayerSession', // teamId, playerId, sessionId
 };
 
-/** Closes the current full-screen route and opens the detail route routeName in the Teams tab. */
+/** Closes the current full-screen route and opens routeName in the Teams tab. */
 export function openInTeamsTab(navigation, routeName, params) {
   navigation.popTo(ROUTES.tabs, {
     screen: ROUTES.teamsTab,
-    params: { screen: routeName, params, initial: false },
+    params: { screen: routeName, params, initial: false, pop: true },
   });
 }

@@ -6,13 +6,14 @@ import {
 } from '../functions/domain/limits.js';
 
 export const OFFLINE_MESSAGE = "You're offline";
+export const CODE_NOT_FOUND_MESSAGE = 'Code not found';
 
 // A callable reports a lost connection and a server fault with the same code.
 const DEFAULT_MESSAGE = "Couldn't reach Spotup. Check your connection and try again.";
 
 const MESSAGES_BY_REASON = {
   offline: OFFLINE_MESSAGE,
-  'not-found': 'Code not found',
+  'not-found': CODE_NOT_FOUND_MESSAGE,
   'already-member': 'Already a member',
   removed: 'Ask your coach for a new code',
   'rate-limited': `That's ${MAX_FAILED_CODE_LOOKUPS} wrong codes. Try again in ${CODE_LOOKUP_WINDOW_MINUTES} minutes.`,
