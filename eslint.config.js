@@ -3,8 +3,7 @@ const jestPlugin = require('eslint-plugin-jest');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
-// A layer imports only from the layers after it.
-const LAYERS = ['screens', 'hooks', 'store', 'services'];
+const STATEFUL_LAYERS = ['screens', 'hooks', 'store', 'services'];
 
 const DEV_IMPORTS = {
   regex: '^\\.+/(.*/)?(dev|__tests__)/',
@@ -45,10 +44,15 @@ const IMPORT_BOUNDARIES = [
   restrictAppImports('hooks', IO_IMPORTS, forbidDirectories(['screens'])),
   restrictAppImports('store', IO_IMPORTS, forbidDirectories(['screens', 'components', 'hooks'])),
   restrictAppImports('services', forbidDirectories(['screens', 'components', 'hooks', 'store'])),
-  restrictAppImports('{components,constants,utils}', IO_IMPORTS, forbidDirectories(LAYERS), {
-    regex: '^react-redux$',
-    message: 'Only hooks read the store. Components take props.',
-  }),
+  restrictAppImports(
+    '{components,constants,utils}',
+    IO_IMPORTS,
+    forbidDirectories(STATEFUL_LAYERS),
+    {
+      regex: '^react-redux$',
+      message: 'Only hooks read the store. Components take props.',
+    },
+  ),
   restrictImports(['functions/**']),
   restrictImports(['functions/domain/**'], {
     regex: '^(?!zod$|\\./)',
@@ -102,6 +106,8 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      // fast-check and Papa Parse document their default export as the way to use them.
+      'import/no-named-as-default-member': 'off',
       eqeqeq: 'error',
       'prefer-const': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
@@ -116,6 +122,8 @@ module.exports = defineConfig([
   {
     files: ['**/*.mjs', '**/*.config.js', 'plugins/**', 'functions/**', '__tests__/**'],
     languageOptions: { globals: globals.node },
+    // These rules protect the variables that Metro inlines, and Metro does not bundle these files.
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
   {
     files: ['__tests__/**'],

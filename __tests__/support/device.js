@@ -23,8 +23,9 @@ import { testTeardown } from './teardown';
 /**
  * A phone without a screen, usable without React Native. Its fakes last for the whole test, and
  * each start() is a new app process with its own Firebase client. account, if given, is signed in.
+ * hosts, `{ authHost, firestoreHost }` as host:port, routes the client through a proxy.
  */
-export function createDevice(account) {
+export function createDevice(account, hosts) {
   const appName = randomUUID();
   const storage = createMemoryStorage();
   const fakes = {
@@ -50,7 +51,7 @@ export function createDevice(account) {
 
     async start() {
       const storageConnection = openStorageConnection(storage);
-      const firebase = createFirebaseClient({ appName, storage: storageConnection });
+      const firebase = createFirebaseClient({ appName, storage: storageConnection, ...hosts });
       device.dependencies = { ...fakes, firebase, storage: storageConnection };
       fakes.splashScreen.isVisible = true;
 

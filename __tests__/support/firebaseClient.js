@@ -28,14 +28,16 @@ function parseAddress(address) {
 export function createFirebaseClient({
   appName = randomUUID(),
   storage = createMemoryStorage(),
+  authHost = process.env.FIREBASE_AUTH_EMULATOR_HOST,
+  firestoreHost = process.env.FIRESTORE_EMULATOR_HOST,
 } = {}) {
   const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'test-api-key' }, appName);
 
   const auth = initializeAuth(app, { persistence: getReactNativePersistence(storage) });
-  connectAuthEmulator(auth, AUTH_EMULATOR_URL, { disableWarnings: true });
+  connectAuthEmulator(auth, `http://${authHost}`, { disableWarnings: true });
 
   const firestore = getFirestore(app);
-  connectFirestoreEmulator(firestore, ...FIRESTORE_ADDRESS);
+  connectFirestoreEmulator(firestore, ...parseAddress(firestoreHost));
 
   const functions = getFunctions(app);
   connectFunctionsEmulator(functions, ...FUNCTIONS_ADDRESS);

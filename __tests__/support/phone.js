@@ -37,14 +37,14 @@ function renderPhone(phoneId, app) {
 
 /**
  * A device that runs the real <App>, with the testing library's queries scoped to its screen.
- * It is not launched yet. account, if given, is signed in.
+ * It is not launched yet. Its parameters are those of createDevice.
  */
-export function createPhone(account) {
+export function createPhone(account, hosts) {
   const phoneId = `phone-${appsByPhoneId.size}`;
   renderPhone(phoneId, null);
   testTeardown.addCallback(resetTree);
 
-  const phone = createDevice(account);
+  const phone = createDevice(account, hosts);
   phone.signInProvider.Button = FakeSignInButton;
 
   return Object.assign(phone, within(tree.getByTestId(phoneId)), {
