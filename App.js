@@ -21,6 +21,7 @@ export function App({ dependencies }) {
   return (
     <DependenciesContext value={dependencies}>
       <GestureHandlerRootView style={styles.root}>
+        <StatusBar style="light" />
         <SafeAreaProvider>
           <ReducedMotionProvider>
             <PaperProvider theme={PAPER_THEME}>
