@@ -20,7 +20,7 @@ export const BUILT_IN_WORKOUTS = [
   {
     id: 'form-shooting',
     name: 'Form Shooting',
-    category: 'Fundamentals',
+    category: 'Basics',
     instruction: 'Start close, keep your elbow under the ball and hold the follow-through.',
     drills: [
       { name: 'One hand at the rim', zoneIds: [1], repTarget: 20, makeTarget: 18 },
@@ -31,7 +31,7 @@ export const BUILT_IN_WORKOUTS = [
   {
     id: 'free-throws',
     name: 'Free Throws',
-    category: 'Fundamentals',
+    category: 'Basics',
     instruction: 'Use the same routine every time. Sprint the court before the last ten.',
     drills: [
       { name: 'Find your rhythm', zoneIds: [8], repTarget: 20, makeTarget: 15 },
@@ -42,7 +42,7 @@ export const BUILT_IN_WORKOUTS = [
   {
     id: 'mikan-and-floaters',
     name: 'Mikan and Floaters',
-    category: 'Fundamentals',
+    category: 'Basics',
     instruction: 'Alternate hands under the rim, then float it up off one foot from the lane.',
     drills: [
       { name: 'Mikan layups', zoneIds: [1], repTarget: 20, makeTarget: 18 },

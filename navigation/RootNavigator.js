@@ -2,7 +2,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 
 import { useAuth } from '../contexts/AuthContext';
 import { UserStoreProvider } from '../contexts/UserStoreProvider';
-import { RecoveryScreen } from '../screens/RecoveryScreen';
+import { RecoveryScreen, SignedInRecoveryScreen } from '../screens/RecoveryScreen';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
@@ -21,7 +21,7 @@ export function RootNavigator() {
   // The store is outside the error boundary, so the live session and uploads outlive a render error.
   return (
     <UserStoreProvider key={user.id} userId={user.id}>
-      <ErrorBoundary FallbackComponent={RecoveryScreen}>
+      <ErrorBoundary FallbackComponent={SignedInRecoveryScreen}>
         <SignedInNavigator />
       </ErrorBoundary>
     </UserStoreProvider>

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { useIsLiveSessionRestored, useRestoredSession } from '../hooks/live/useRestoredSession';
 import { useProfile } from '../hooks/useProfile';
 import { CreateTeamScreen } from '../screens/CreateTeamScreen';
 import { EditProfileScreen } from '../screens/EditProfileScreen';
@@ -18,10 +19,12 @@ const Stack = createNativeStackNavigator();
 
 const TASK_OPTIONS = { animation: 'slide_from_bottom' };
 const NO_SWIPE_BACK_OPTIONS = { animation: 'fade', gestureEnabled: false };
+const LIVE_SESSION_STATE = { routes: [{ name: ROUTES.tabs }, { name: ROUTES.liveSession }] };
 
 function MainNavigator() {
+  const { hasLiveSession } = useRestoredSession();
   return (
-    <AppNavigationContainer>
+    <AppNavigationContainer initialState={hasLiveSession ? LIVE_SESSION_STATE : undefined}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name={ROUTES.tabs} component={TabNavigator} />
         <Stack.Screen
@@ -50,7 +53,8 @@ function MainNavigator() {
 
 export function SignedInNavigator() {
   const { profile } = useProfile();
-  if (profile) return <MainNavigator />;
+  const isLiveSessionRestored = useIsLiveSessionRestored();
+  if (profile) return isLiveSessionRestored ? <MainNavigator /> : null;
 
   return (
     <AppNavigationContainer>

@@ -13,8 +13,8 @@ import { ZoneLabel } from './ZoneLabel';
  * content width. With onZonePress, touches are hit-tested by geometry and each label is a button.
  *
  * getZoneAppearance(zoneId) returns only primitive values, so that unchanged zones do not render
- * again: `{ fill, textColor, headline, suffix?, caption?, icon?, isSmall?, isSelected?, description }`.
- * A screen reader reads description after the zone's name.
+ * again: `{ fill, textColor, headline, suffix?, caption?, icon?, iconColor?, isSmall?,
+ * isSelected?, description }`. A screen reader reads description after the zone's name.
  */
 export function Court({ getZoneAppearance, onZonePress, variant, width }) {
   const contentWidth = useWindowDimensions().width - 2 * SPACING.lg;

@@ -34,6 +34,7 @@ export const ZoneLabel = memo(function ZoneLabel({
   suffix,
   caption,
   icon,
+  iconColor = textColor,
   isSmall,
   isSelected,
   description,
@@ -62,7 +63,7 @@ export const ZoneLabel = memo(function ZoneLabel({
       {...buttonProps}
     >
       <View style={[styles.label, { width: labelWidth * scale }]}>
-        {icon && <Icon name={icon} size={ICON_SIZE * scale} color={textColor} />}
+        {icon && <Icon name={icon} size={ICON_SIZE * scale} color={iconColor} />}
         <LabelText
           fittedText={fitLabelText(headline, labelWidth - suffixWidth, headlineFont)}
           suffix={suffix}

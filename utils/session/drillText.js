@@ -1,4 +1,7 @@
+import { getZone } from '../../functions/domain/zones.js';
 import { formatQuantity } from '../format';
+
+const MAX_NAMED_ZONES = 2;
 
 /** Formats totals against drill's rep target: "25 of 20 shots". */
 export function formatRepProgress(drill, totals) {
@@ -9,4 +12,16 @@ export function formatRepProgress(drill, totals) {
 export function formatMakeProgress(drill, totals) {
   const makes = formatQuantity(totals.makes, 'make');
   return drill.makeTarget === null ? makes : `${makes}, target ${drill.makeTarget}`;
+}
+
+/** Formats drill's targets: "20 shots · make 8". */
+export function formatDrillTargets({ repTarget, makeTarget }) {
+  const shots = formatQuantity(repTarget, 'shot');
+  return makeTarget === null ? shots : `${shots} · make ${makeTarget}`;
+}
+
+/** Formats zoneIds as their names, or as a count when there are too many for one line. */
+export function formatZoneNames(zoneIds) {
+  if (zoneIds.length > MAX_NAMED_ZONES) return formatQuantity(zoneIds.length, 'zone');
+  return zoneIds.map((zoneId) => getZone(zoneId).name).join(', ');
 }
