@@ -45,6 +45,6 @@ export const ROUTES = {
 export function openInTeamsTab(navigation, routeName, params) {
   navigation.popTo(ROUTES.tabs, {
     screen: ROUTES.teamsTab,
-    params: { screen: routeName, params, initial: false, pop: true },
+    params: { screen: routeName, params, initial: false, pop: routeName === ROUTES.teams },
   });
 }
