@@ -1,5 +1,5 @@
 import { COLORS } from '../../constants/theme';
-import { formatDueDate, formatRepProgress } from '../../utils/assignments/labels';
+import { formatDueDate, formatWorkoutProgress } from '../../utils/assignments/labels';
 import { getSessionOptions } from '../../utils/assignments/playerAssignments';
 import { Card } from '../common/Card';
 import { IconSquare } from '../common/IconSquare';
@@ -12,7 +12,7 @@ import { RepProgressBar } from './RepProgressBar';
 
 function TodayAssignmentCard({ assignment, today, onStart }) {
   const { workout, teamName, dueDate, state, drillTotals } = assignment;
-  const subtitle = `${teamName} · ${formatRepProgress(workout.drills, drillTotals)}`;
+  const subtitle = `${teamName} · ${formatWorkoutProgress(workout.drills, drillTotals)}`;
   const action = state === 'notStarted' ? 'Start' : 'Resume';
 
   return (

@@ -33,7 +33,13 @@ export function formatWorkoutSize(drills) {
 }
 
 /** Formats progress as "22 of 60 shots". */
-export function formatRepProgress(drills, drillTotals) {
+export function formatWorkoutProgress(drills, drillTotals) {
   const completedReps = formatCount(countCompletedReps(drills, drillTotals));
   return `${completedReps} of ${formatQuantity(sumRepTargets(drills), 'shot')}`;
+}
+
+/** Formats drill's targets as "40 shots · target 20 makes". */
+export function formatDrillTargets({ repTarget, makeTarget }) {
+  const shots = formatQuantity(repTarget, 'shot');
+  return makeTarget === null ? shots : `${shots} · target ${formatQuantity(makeTarget, 'make')}`;
 }

@@ -1,0 +1,97 @@
+import { StyleSheet, View } from 'react-native';
+
+import { COLORS, SPACING } from '../../constants/theme';
+import { getDrillTotals } from '../../functions/domain/progress.js';
+import { formatWorkoutProgress, STATE_LABELS } from '../../utils/assignments/labels';
+import { formatRelativeDate, formatTimeOfDay, getLocalDate } from '../../utils/dates';
+import { describeTotals } from '../../utils/format';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { Card } from '../common/Card';
+import { PercentageFigure } from '../common/Figure';
+import { Pill } from '../common/Pill';
+import { CardHeading } from './CardHeading';
+import { RepProgressBar } from './RepProgressBar';
+
+const SHOOTING_PILL = { label: 'Shooting now', color: COLORS.primary, isLive: true };
+const PILLS_BY_STATE = {
+  inProgress: { label: STATE_LABELS.inProgress, icon: 'progress-clock', color: COLORS.assigned },
+  completed: { label: STATE_LABELS.completed, icon: 'check-circle', color: COLORS.success },
+};
+
+function formatCompletionTime(completedAt, today) {
+  return `${formatRelativeDate(getLocalDate(completedAt), today)}, ${formatTimeOfDay(completedAt)}`;
+}
+
+/** The result of an assignee who has started. onPress receives the player's id. */
+export function AssigneeCard({ result, drills, today, onPress }) {
+  const { playerId, displayName, state, drillTotals, completedAt, isLate, isShooting } = result;
+  const pill = isShooting ? SHOOTING_PILL : PILLS_BY_STATE[state];
+  const subtitle =
+    state === 'completed'
+      ? formatCompletionTime(completedAt, today)
+      : formatWorkoutProgress(drills, drillTotals);
+  const drillDescriptions = drills.map(
+    (drill) => `${drill.name}, ${describeTotals(getDrillTotals(drill, drillTotals))}`,
+  );
+
+  return (
+    <Card
+      aria-label={[displayName, pill.label, isLate && 'Late', subtitle, ...drillDescriptions]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => onPress(playerId)}
+      style={styles.card}
+    >
+      <CardHeading
+        leading={<Avatar name={displayName} />}
+        title={displayName}
+        subtitle={subtitle}
+        trailing={
+          <View style={styles.pills}>
+            <Pill {...pill} />
+            {isLate && <Pill label="Late" icon="clock-alert-outline" color={COLORS.warning} />}
+          </View>
+        }
+      />
+      <RepProgressBar drills={drills} drillTotals={drillTotals} color={pill.color} />
+      <View style={styles.drills}>
+        {drills.map((drill) => (
+          <View key={drill.id} style={styles.drill}>
+            <AppText
+              variant="caption"
+              color={COLORS.textSecondary}
+              numberOfLines={1}
+              style={styles.drillName}
+            >
+              {drill.name}
+            </AppText>
+            <PercentageFigure totals={getDrillTotals(drill, drillTotals)} size="sm" />
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: SPACING.md, paddingVertical: SPACING.md },
+  pills: { alignItems: 'flex-end', gap: SPACING.xs },
+  drills: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    marginTop: -SPACING.xs,
+  },
+  // Two drills share a line, unless a long name needs its own.
+  drill: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+    minWidth: '46%',
+    maxWidth: '100%',
+  },
+  drillName: { flexShrink: 1 },
+});

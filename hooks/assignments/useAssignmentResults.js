@@ -1,0 +1,36 @@
+import {
+  createAssignmentProgressSubscription,
+  createAssignmentSubscription,
+} from '../../store/assignments/coachSubscriptions';
+import { createAssigneeResults } from '../../utils/assignments/assigneeResults';
+import { MINUTE_MS } from '../../utils/dates';
+import { useNow } from '../useNow';
+import { useRoster } from '../useRoster';
+import { combineStatuses, useSubscriptions } from '../useSubscription';
+
+/**
+ * Returns an assignment and the live result of each assignee. Both are undefined until known, and
+ * assignment is null when it has been deleted.
+ */
+export function useAssignmentResults(teamId, assignmentId) {
+  const now = useNow(MINUTE_MS);
+  const roster = useRoster(teamId);
+  const { dataList, status, retry } = useSubscriptions([
+    createAssignmentSubscription(assignmentId),
+    createAssignmentProgressSubscription(teamId, assignmentId),
+  ]);
+  const [assignment, progressRecords] = dataList;
+
+  return {
+    assignment,
+    results:
+      progressRecords &&
+      roster.players &&
+      createAssigneeResults(progressRecords, roster.players, now),
+    status: combineStatuses([status, roster.status]),
+    retry() {
+      retry();
+      roster.retry();
+    },
+  };
+}

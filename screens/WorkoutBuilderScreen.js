@@ -1,0 +1,140 @@
+import { useRef } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { AppText } from '../components/common/AppText';
+import { Button } from '../components/common/Button';
+import { Banner } from '../components/feedback/Banner';
+import { TextField } from '../components/form/TextField';
+import { NavigationBar } from '../components/layout/NavigationBar';
+import { Screen } from '../components/layout/Screen';
+import { SectionHeader } from '../components/layout/SectionHeader';
+import { ConfirmDialog } from '../components/overlay/ConfirmDialog';
+import { UnavailableState } from '../components/team/UnavailableState';
+import { AssigneesField } from '../components/workoutBuilder/AssigneesField';
+import { DrillsField } from '../components/workoutBuilder/DrillsField';
+import { ScheduleField } from '../components/workoutBuilder/ScheduleField';
+import { COLORS } from '../constants/theme';
+import { useDependencies } from '../contexts/DependenciesContext';
+import { useToast } from '../contexts/ToastContext';
+import { useCoachedTeam } from '../hooks/coach/useCoachedTeam';
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { useAssignWorkout } from '../hooks/workoutBuilder/useAssignWorkout';
+import { useWorkoutForm } from '../hooks/workoutBuilder/useWorkoutForm';
+import { openInCurrentTab, ROUTES } from '../navigation/routes';
+import { formatQuantity } from '../utils/format';
+
+function SaveFooter({ control, saving, onSave }) {
+  const dayCount = useWatch({ control, name: 'schedule' }).dueDates.length;
+  const assignedCount = saving.assignedDates.length;
+  const partialResult =
+    assignedCount > 0
+      ? `Only ${assignedCount} of ${formatQuantity(dayCount, 'day')} assigned. `
+      : '';
+
+  return (
+    <>
+      {saving.errorMessage ? (
+        <Banner variant="error" message={partialResult + saving.errorMessage} />
+      ) : (
+        <AppText variant="caption" color={COLORS.textSecondary} align="center">
+          Assigned workouts can be duplicated, not edited.
+        </AppText>
+      )}
+      <Button
+        label={dayCount > 1 ? `Save and assign ${dayCount} days` : 'Save and assign'}
+        isLoading={saving.isPending}
+        onPress={onSave}
+      />
+    </>
+  );
+}
+
+export function WorkoutBuilderScreen({ navigation, route }) {
+  const { teamId } = route.params;
+  const { DatePicker } = useDependencies();
+  const showToast = useToast();
+  const scrollViewRef = useRef(null);
+  const { isTeamGone } = useCoachedTeam(teamId);
+  const { control, handleSubmit, isDirty, setNameIfBlank, roster, today } = useWorkoutForm(
+    route.params,
+  );
+  const guard = useDiscardGuard(isDirty && !isTeamGone);
+
+  const saving = useAssignWorkout(teamId, (assignmentIds) => {
+    const dayCount = assignmentIds.length;
+    showToast(dayCount > 1 ? `Workout assigned on ${dayCount} days` : 'Workout assigned');
+    // The coach can close the builder while a slow request is pending.
+    if (!navigation.isFocused()) return;
+    guard.disableGuard();
+    openInCurrentTab(navigation, ROUTES.assignmentDetail, {
+      teamId,
+      assignmentId: assignmentIds[0],
+    });
+  });
+
+  function scrollToEnd() {
+    requestAnimationFrame(() => scrollViewRef.current?.scrollToEnd());
+  }
+
+  function scrollToError(errors) {
+    if (errors.name || errors.drills) scrollViewRef.current?.scrollTo({ y: 0 });
+    else scrollToEnd();
+  }
+
+  const header = <NavigationBar title="New Workout" onClose={navigation.goBack} />;
+  if (isTeamGone) {
+    return (
+      <Screen header={header}>
+        <UnavailableState subject="team" onBack={navigation.goBack} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <SaveFooter
+          control={control}
+          saving={saving}
+          onSave={() => handleSubmit(saving.run, scrollToError)()}
+        />
+      }
+      scrollViewRef={scrollViewRef}
+    >
+      <TextField
+        control={control}
+        name="name"
+        label="Workout name"
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
+      <DrillsField control={control} onSuggestName={setNameIfBlank} />
+      <SectionHeader title="Assign to" />
+      <AssigneesField control={control} roster={roster} />
+      <ScheduleField
+        control={control}
+        DatePicker={DatePicker}
+        today={today}
+        assignedDates={saving.assignedDates}
+        onExpand={scrollToEnd}
+      />
+      {guard.isConfirming && (
+        <ConfirmDialog
+          icon="trash-can-outline"
+          title="Discard workout?"
+          message={
+            saving.assignedDates.length > 0
+              ? "The days already assigned stay. The others won't be assigned."
+              : "It hasn't been assigned, so what you entered will be lost."
+          }
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          isDestructive
+          onConfirm={guard.confirmDiscard}
+          onCancel={guard.cancelDiscard}
+        />
+      )}
+    </Screen>
+  );
+}
