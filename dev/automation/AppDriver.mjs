@@ -123,7 +123,7 @@ export class AppDriver {
     return this.#setDeviceFaults({ isStorageFull });
   }
 
-  /** While set, a component that uses the clock, haptics or the splash screen throws when it renders. */
+  /** While set, a component that uses the clock or haptics throws when it renders. */
   setRenderFailing(isRenderFailing = true) {
     return this.#setDeviceFaults({ isRenderFailing });
   }

@@ -19,7 +19,7 @@ export function installPageControls() {
     }
 
     // Components read these dependencies while they render.
-    for (const name of ['clock', 'haptics', 'splashScreen']) {
+    for (const name of ['clock', 'haptics']) {
       const dependency = dependencies[name];
       Object.defineProperty(dependencies, name, {
         get() {

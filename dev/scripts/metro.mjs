@@ -1,18 +1,27 @@
 import { createRequire } from 'node:module';
+import path from 'node:path';
 
 import './environment.mjs';
-import { assertPortIsFree, SetupError, startProcess, waitUntil } from './processes.mjs';
+import {
+  assertPortIsFree,
+  PROJECT_DIRECTORY,
+  SetupError,
+  startProcess,
+  waitUntil,
+} from './processes.mjs';
 
 export const METRO_PORT = 8081;
 export const PREVIEW_URL = `http://localhost:${METRO_PORT}`;
 
+const DEV_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev');
 const START_TIMEOUT_MS = 120_000;
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
-async function isMetroRunning() {
+async function isOwnMetroRunning() {
   try {
     const response = await fetch(`${PREVIEW_URL}/status`);
-    return (await response.text()) === 'packager-status:running';
+    const projectRoot = decodeURI(response.headers.get('x-react-native-project-root'));
+    return projectRoot === DEV_DIRECTORY && (await response.text()) === 'packager-status:running';
   } catch {
     return false;
   }
@@ -31,14 +40,14 @@ export async function startMetro({ stdio }) {
   );
   const hasExited = () => metro.child.exitCode !== null;
 
-  await waitUntil(() => hasExited() || isMetroRunning(), 'Metro to start', START_TIMEOUT_MS);
+  await waitUntil(() => hasExited() || isOwnMetroRunning(), 'Metro to start', START_TIMEOUT_MS);
   if (hasExited()) throw new SetupError(`Expo exited with code ${metro.child.exitCode}.`);
   return metro;
 }
 
-/** Starts Metro, unless it is already running. */
+/** Starts Metro, unless this checkout's is already running. */
 export async function ensureMetro() {
-  if (await isMetroRunning()) return;
+  if (await isOwnMetroRunning()) return;
   console.log('Starting Metro…');
   await startMetro({ stdio: ['ignore', 'ignore', 'inherit'] });
 }

@@ -28,12 +28,16 @@ export function startProcess(command, commandArguments, options) {
   return runningProcess;
 }
 
-async function stopProcessesAndExit(exitCode) {
+export async function stopProcesses() {
   for (const { child } of runningProcesses) {
     // A second signal makes the Firebase CLI exit without stopping the Firestore emulator.
     if (!child.killed) child.kill('SIGINT');
   }
   await Promise.allSettled([...runningProcesses].map((running) => running.exitCode));
+}
+
+async function stopProcessesAndExit(exitCode) {
+  await stopProcesses();
   process.exit(exitCode);
 }
 

@@ -1,4 +1,5 @@
 import { SEEDED_ACCOUNTS } from '../accounts.mjs';
+import { buildPreviewBundle } from '../automation/previewFiles.mjs';
 import { Seeder } from '../seed/Seeder.mjs';
 import { seedStandardData } from '../seed/standardData.mjs';
 import { startEmulators } from './emulators.mjs';
@@ -32,5 +33,7 @@ await runScript(async () => {
 
   const metro = await startMetro({ stdio: 'inherit' });
   printInstructions(team);
+  // Makes the first page load quick. Expo prints any compile error itself.
+  buildPreviewBundle().catch(() => {});
   return Promise.race([metro.exitCode, emulators.exitCode]);
 });
