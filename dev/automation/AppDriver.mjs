@@ -95,8 +95,9 @@ export class AppDriver {
     return findText(this.page, name).waitFor({ state: 'detached' });
   }
 
-  goOffline() {
-    return this.context.setOffline(true);
+  async goOffline() {
+    await this.context.setOffline(true);
+    await this.waitForIdle();
   }
 
   goOnline() {

@@ -40,7 +40,7 @@ export function installPageControls() {
     const replaceStatusCode = new TransformStream({
       transform: (text, controller) =>
         controller.enqueue(
-          readFaults().areReadsFailing ? text.replaceAll('"code": 7', '"code": 8') : text,
+          readFaults().areReadsFailing ? text.replaceAll(/(?<="code":\s*)7/g, '8') : text,
         ),
     });
     const body = response.body

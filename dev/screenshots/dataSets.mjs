@@ -24,18 +24,10 @@ function hashSeedSource() {
 }
 
 const seedSourceHash = hashSeedSource();
+const dataSetPromises = new Map();
 
-/**
- * Resolves to the data set that holds accountName, with the time when it was seeded as seededAt.
- * While the emulators keep running, later runs on the same day reuse it.
- */
-export async function loadDataSet(accountName) {
-  const seedData = SEED_FUNCTIONS_BY_ACCOUNT[accountName];
-  if (!seedData) {
-    const accountNames = Object.keys(SEED_FUNCTIONS_BY_ACCOUNT).join(', ');
-    throw new Error(`accountName "${accountName}" is not one of ${accountNames}`);
-  }
-
+/** While the emulators keep running, later runs on the same day reuse a stored data set. */
+async function readOrSeedDataSet(seedData) {
   const seeder = new Seeder();
   const key = [seedData.name, seeder.getDate(0), seedSourceHash].join('-');
   const stored = await firestore.doc(`screenshotDataSets/${key}`).get();
@@ -44,4 +36,15 @@ export async function loadDataSet(accountName) {
   const dataSet = { ...(await seedData(seeder)), seededAt: seeder.now };
   await stored.ref.set(dataSet);
   return dataSet;
+}
+
+/** Resolves to the data set that holds accountName, with the time when it was seeded as seededAt. */
+export function loadDataSet(accountName) {
+  const seedData = SEED_FUNCTIONS_BY_ACCOUNT[accountName];
+  if (!seedData) {
+    const accountNames = Object.keys(SEED_FUNCTIONS_BY_ACCOUNT).join(', ');
+    throw new Error(`accountName "${accountName}" is not one of ${accountNames}`);
+  }
+  if (!dataSetPromises.has(seedData)) dataSetPromises.set(seedData, readOrSeedDataSet(seedData));
+  return dataSetPromises.get(seedData);
 }

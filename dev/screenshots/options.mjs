@@ -11,7 +11,8 @@ const VIEWPORTS = [
 const USAGE = `Usage: npm run screenshots -- [options]
   --output-dir DIR   where to write the pictures (default: screenshots)
   --only A,B         run the scenarios whose "<screen>-<scenario>" starts with A or B
-  --width 360|390    capture one size instead of both`;
+  --width 360|390    capture one size instead of both
+  --jobs N           how many scenarios run at once (default: 2)`;
 
 function parseArguments() {
   try {
@@ -20,6 +21,7 @@ function parseArguments() {
         'output-dir': { type: 'string', default: 'screenshots' },
         only: { type: 'string', default: '' },
         width: { type: 'string' },
+        jobs: { type: 'string', default: '2' },
       },
     }).values;
   } catch (error) {
@@ -28,9 +30,15 @@ function parseArguments() {
 }
 
 export function readOptions() {
-  const { 'output-dir': outputDirectory, only, width } = parseArguments();
+  const { 'output-dir': outputDirectory, only, width, jobs } = parseArguments();
   const viewports = VIEWPORTS.filter((viewport) => !width || viewport.width === Number(width));
   if (viewports.length === 0) throw new SetupError(`--width ${width} is not a size.\n${USAGE}`);
+  if (!/^[1-9]\d*$/.test(jobs)) throw new SetupError(`--jobs ${jobs} is not a count.\n${USAGE}`);
 
-  return { outputDirectory: path.resolve(outputDirectory), prefixes: only.split(','), viewports };
+  return {
+    outputDirectory: path.resolve(outputDirectory),
+    prefixes: only.split(','),
+    viewports,
+    jobCount: Number(jobs),
+  };
 }

@@ -78,9 +78,13 @@ await runScript(async () => {
   mkdirSync(options.outputDirectory, { recursive: true });
 
   let passCount = 0;
-  for (const scenario of scenarios) {
-    if (await runScenario(browser, scenario, options)) passCount += 1;
+  const queue = [...scenarios];
+  async function drainQueue() {
+    while (queue.length > 0) {
+      if (await runScenario(browser, queue.shift(), options)) passCount += 1;
+    }
   }
+  await Promise.all(Array.from({ length: options.jobCount }, drainQueue));
   await browser.close();
 
   console.log(

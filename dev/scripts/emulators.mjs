@@ -80,7 +80,7 @@ async function readFunctionsBackend() {
 }
 
 /** Starts each callable's process with a CORS preflight, so that its first call has no cold start. */
-async function warmUpCallables() {
+export async function warmUpCallables() {
   const { functionTriggers } = await readFunctionsBackend();
   for (const { region, name } of functionTriggers.filter((trigger) => trigger.httpsTrigger)) {
     await fetch(`${FUNCTIONS_URL}/${PROJECT_ID}/${region}/${name}`, {
@@ -114,8 +114,6 @@ export async function startEmulators({ isReachableOnLan = false } = {}) {
     },
   );
   await waitForReadyLine(emulators);
-  // Runs in the background. It fails only when the emulators stop first.
-  warmUpCallables().catch(() => {});
   return emulators;
 }
 
@@ -126,5 +124,8 @@ async function areOwnEmulatorsRunning() {
 
 /** Starts the emulators, unless those of this checkout are already running. */
 export async function ensureEmulators() {
-  if (!(await areOwnEmulatorsRunning())) await startEmulators();
+  if (await areOwnEmulatorsRunning()) return;
+  await startEmulators();
+  // Runs in the background. It fails only when the emulators stop first.
+  warmUpCallables().catch(() => {});
 }

@@ -31,12 +31,12 @@ async function isOwnMetroRunning() {
  * Starts Expo on the dev entry. Call it inside runScript, which stops it.
  * Resolves to `{ exitCode }` once Metro answers.
  */
-export async function startMetro({ stdio }) {
+export async function startMetro(spawnOptions) {
   await assertPortIsFree(METRO_PORT, 'Metro');
   const metro = startProcess(
     process.execPath,
     [EXPO_CLI_PATH, 'start', 'dev', '--dev-client', '--port', String(METRO_PORT)],
-    { stdio },
+    spawnOptions,
   );
   const hasExited = () => metro.child.exitCode !== null;
 
@@ -49,5 +49,9 @@ export async function startMetro({ stdio }) {
 export async function ensureMetro() {
   if (await isOwnMetroRunning()) return;
   console.log('Starting Metro…');
-  await startMetro({ stdio: ['ignore', 'ignore', 'inherit'] });
+  await startMetro({
+    stdio: ['ignore', 'ignore', 'inherit'],
+    // Headless, Expo neither downloads its debugger nor advertises itself on the network.
+    env: { ...process.env, EXPO_UNSTABLE_HEADLESS: '1' },
+  });
 }

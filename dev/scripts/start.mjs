@@ -2,7 +2,7 @@ import { SEEDED_ACCOUNTS } from '../accounts.mjs';
 import { buildPreviewBundle } from '../automation/previewFiles.mjs';
 import { Seeder } from '../seed/Seeder.mjs';
 import { seedStandardData } from '../seed/standardData.mjs';
-import { startEmulators } from './emulators.mjs';
+import { startEmulators, warmUpCallables } from './emulators.mjs';
 import { METRO_PORT, PREVIEW_URL, startMetro } from './metro.mjs';
 import { assertPortIsFree, runScript } from './processes.mjs';
 
@@ -33,7 +33,7 @@ await runScript(async () => {
 
   const metro = await startMetro({ stdio: 'inherit' });
   printInstructions(team);
-  // Makes the first page load quick. Expo prints any compile error itself.
-  buildPreviewBundle().catch(() => {});
+  // These make the first page load and the first calls quick. Expo prints any compile error itself.
+  Promise.allSettled([buildPreviewBundle(), warmUpCallables()]);
   return Promise.race([metro.exitCode, emulators.exitCode]);
 });
