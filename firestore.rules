@@ -146,9 +146,9 @@ service cloud.firestore {
 
     match /sessions/{sessionId} {
       function isReadableByCoach(session) {
-        return session.teamId == null
-          ? sharesFreeSessionsWithCaller(session.userId)
-          : isCoach(session.teamId) && isActiveMember(session.teamId, session.userId);
+        return (session.teamId == null && sharesFreeSessionsWithCaller(session.userId))
+          || (session.teamId != null && isCoach(session.teamId)
+            && isActiveMember(session.teamId, session.userId));
       }
 
       function hasTombstone() {

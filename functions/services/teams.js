@@ -42,7 +42,7 @@ async function closeTeam(scope, teamId) {
 
   transaction.update(team.ref, { isDeleting: true });
   transaction.delete(getJoinCodeReference(firestore, team.get('joinCode')));
-  players.forEach((player) => transaction.delete(player.ref));
+  players.forEach((player) => transaction.update(player.ref, { status: 'removed' }));
   coachLinks.forEach((coachLink) => removeTeamFromCoachLink(scope, coachLink, teamId));
 }
 
@@ -50,12 +50,14 @@ async function closeTeam(scope, teamId) {
 export async function deleteTeamDocuments(firestore, { teamId, coachId }) {
   await firestore.runTransaction((transaction) => closeTeam({ firestore, transaction }, teamId));
 
+  // deleteAccount finds progress through assignments, and those through memberships. In this order
+  // it still finds all of a player's documents after an interruption.
   const queries = [
-    queryByTeam(firestore, 'memberships', teamId).where('role', '==', 'player'),
-    queryByTeam(firestore, 'assignments', teamId),
-    queryByTeam(firestore, 'progress', teamId),
-    queryByTeam(firestore, 'workouts', teamId),
     getEventsReference(firestore, teamId),
+    queryByTeam(firestore, 'workouts', teamId),
+    queryByTeam(firestore, 'progress', teamId),
+    queryByTeam(firestore, 'assignments', teamId),
+    queryByTeam(firestore, 'memberships', teamId).where('role', '==', 'player'),
   ];
   for (const query of queries) await deleteMatchingDocuments(query);
 

@@ -91,6 +91,9 @@ async function reconcileAssignedSession(scope, link, session) {
  * only the fields that the rules keep constant. Everything else is read again.
  */
 export async function handleSessionWrite({ firestore, now }, { sessionId, before, after }) {
+  // The repeated deletion of a session can be delivered with neither.
+  if (!before && !after) return;
+
   const { userId, teamId, assignmentId } = after ?? before;
   const link = { sessionId, userId, teamId, assignmentId };
   const sessionReference = getSessionReference(firestore, sessionId);
