@@ -1,3 +1,5 @@
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+
 /** Route names. A comment lists the route's params; a question mark means optional. */
 export const ROUTES = {
   signIn: 'SignIn',
@@ -41,10 +43,21 @@ export const ROUTES = {
   playerSession: 'PlayerSession', // teamId, playerId, sessionId
 };
 
-/** Closes the current full-screen route and opens routeName in the Teams tab. */
-export function openInTeamsTab(navigation, routeName, params) {
+function openInTab(navigation, tabName, routeName, params) {
   navigation.popTo(ROUTES.tabs, {
-    screen: ROUTES.teamsTab,
+    screen: tabName,
     params: { screen: routeName, params, initial: false, pop: routeName === ROUTES.teams },
   });
+}
+
+/** Closes the current full-screen route and opens routeName in the Teams tab. */
+export function openInTeamsTab(navigation, routeName, params) {
+  openInTab(navigation, ROUTES.teamsTab, routeName, params);
+}
+
+/** Closes the current full-screen route and opens routeName in the tab beneath it. */
+export function openInCurrentTab(navigation, routeName, params) {
+  const tabsRoute = navigation.getState().routes.find((route) => route.name === ROUTES.tabs);
+  const tabName = getFocusedRouteNameFromRoute(tabsRoute) ?? ROUTES.homeTab;
+  openInTab(navigation, tabName, routeName, params);
 }

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
-import { Banner } from '../components/feedback/Banner';
+import { RequestErrorBanner } from '../components/feedback/RequestErrorBanner';
 import { TextField } from '../components/form/TextField';
 import { NavigationBar } from '../components/layout/NavigationBar';
 import { Screen } from '../components/layout/Screen';
@@ -34,7 +34,7 @@ function SaveFooter({ control, saving, onSave }) {
   return (
     <>
       {saving.errorMessage ? (
-        <Banner variant="error" message={partialResult + saving.errorMessage} />
+        <RequestErrorBanner message={partialResult + saving.errorMessage} />
       ) : (
         <AppText variant="caption" color={COLORS.textSecondary} align="center">
           Assigned workouts can be duplicated, not edited.

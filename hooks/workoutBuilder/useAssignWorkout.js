@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { sendRequest } from '../../store/requestThunks';
 import { createAssignmentRequests } from '../../utils/workoutBuilder/workoutForm';
-import { useAsyncAction } from '../useAsyncAction';
+import { useOnlineAction } from '../useOnlineAction';
 
 /**
  * Returns an async action that creates one assignment for each due date of the parsed workout form,
@@ -32,7 +32,7 @@ export function useAssignWorkout(teamId, onAssigned) {
     return assignmentId;
   }
 
-  const action = useAsyncAction(async (formValues) => {
+  const action = useOnlineAction(async (formValues) => {
     const assignmentIds = [];
     // Sequential, since every request's transaction locks the same workout document.
     for (const request of createAssignmentRequests(teamId, formValues)) {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { drillSchema } from '../../functions/domain/schemas.js';
 import { getZone } from '../../functions/domain/zones.js';
+import { parseCount } from '../live/setInput';
 
 const DEFAULT_REP_TARGET = 20;
 
@@ -24,14 +25,10 @@ export function suggestDrillName(zoneIds) {
   return NAMES_BY_ZONE_IDS[zoneIds.join()] ?? NAMES_BY_REGION[region];
 }
 
-/** Returns null for blank text, and NaN, which drillSchema refuses, for anything but digits. */
-function parseCount(text) {
-  const digits = text.normalize('NFKC').trim();
-  if (digits === '') return null;
-  return /^\d+$/.test(digits) ? Number(digits) : NaN;
-}
-
-const countTextSchema = z.string().transform(parseCount);
+const countTextSchema = z
+  .string()
+  .trim()
+  .transform((text) => (text === '' ? null : parseCount(text)));
 
 /** Parses the drill editor's values, whose targets are text, into a drill. */
 export const drillFormSchema = z
