@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLORS, ICON_SIZES, RADII, SPACING } from '../../constants/theme';
+import { COLORS, ICON_SIZES, RADII, SIZES, SPACING } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
@@ -14,7 +14,7 @@ const ICONS = {
 export function Toast({ message, variant }) {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.toast, { top: insets.top + SPACING.xs }]}>
+    <View style={[styles.toast, { top: insets.top }]}>
       <Icon {...ICONS[variant]} size={ICON_SIZES.sm} />
       <AppText variant="captionStrong" style={styles.message}>
         {message}
@@ -26,14 +26,15 @@ export function Toast({ message, variant }) {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    alignSelf: 'center',
-    maxWidth: '90%',
+    left: SPACING.md,
+    right: SPACING.md,
+    minHeight: SIZES.navigationBar,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
-    borderRadius: RADII.sheet,
+    borderRadius: RADII.card,
     backgroundColor: COLORS.controlSelected,
     pointerEvents: 'none',
   },

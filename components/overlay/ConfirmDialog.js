@@ -5,7 +5,7 @@ import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { IconSquare } from '../common/IconSquare';
-import { Banner } from '../feedback/Banner';
+import { FieldError } from '../form/FieldError';
 
 /** Asks before an action. It is open while mounted, and cannot be dismissed while isPending. */
 export function ConfirmDialog({
@@ -47,7 +47,7 @@ export function ConfirmDialog({
           <AppText color={COLORS.textSecondary}>{message}</AppText>
         </ScrollView>
         <View style={styles.actions}>
-          {errorMessage && <Banner variant="error" message={errorMessage} />}
+          <FieldError message={errorMessage} />
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
