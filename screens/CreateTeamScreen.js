@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { NamePreview } from '../components/account/NamePreview';
 import { Button } from '../components/common/Button';
 import { FactList } from '../components/common/FactList';
@@ -8,7 +10,7 @@ import { Screen } from '../components/layout/Screen';
 import { ScreenTitle } from '../components/layout/ScreenTitle';
 import { SectionLabel } from '../components/layout/SectionHeader';
 import { ConfirmDialog } from '../components/overlay/ConfirmDialog';
-import { COLORS } from '../constants/theme';
+import { COLORS, SPACING } from '../constants/theme';
 import {
   MAX_TEAM_NAME_LENGTH,
   MAX_TEAM_PLAYERS,
@@ -69,6 +71,7 @@ export function CreateTeamScreen({ navigation }) {
         autoCorrect={false}
         returnKeyType="done"
         onSubmitEditing={form.submit}
+        style={styles.field}
       />
       <NamePreview
         name={form.validName}
@@ -93,3 +96,7 @@ export function CreateTeamScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { marginTop: SPACING.sm, marginBottom: SPACING.xs },
+});

@@ -60,7 +60,7 @@ export function JoinTeamScreen({ navigation }) {
     >
       <ScreenTitle
         title="Join Team"
-        subtitle={`Enter the ${JOIN_CODE_LENGTH}-character code from your coach.`}
+        subtitle={`Enter your coach's ${JOIN_CODE_LENGTH}-character code.`}
       />
       <View style={styles.field}>
         <JoinCodeInput

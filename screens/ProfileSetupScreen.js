@@ -1,12 +1,31 @@
 import { ProfileFields } from '../components/account/ProfileFields';
 import { Button } from '../components/common/Button';
+import { FactList } from '../components/common/FactList';
 import { RequestErrorBanner } from '../components/feedback/RequestErrorBanner';
+import { CourtBackdrop } from '../components/home/CourtBackdrop';
 import { NavigationBar } from '../components/layout/NavigationBar';
 import { Screen } from '../components/layout/Screen';
 import { ScreenTitle } from '../components/layout/ScreenTitle';
+import { SectionLabel } from '../components/layout/SectionHeader';
+import { COLORS } from '../constants/theme';
 import { useAuth } from '../contexts/AuthContext';
 import { useProfileForm } from '../hooks/account/useProfileForm';
 import { useSignOut } from '../hooks/account/useSignOut';
+
+const NEXT_STEPS = [
+  {
+    icon: 'basketball',
+    color: COLORS.primary,
+    title: 'Log your shots',
+    description: 'Tap a zone, then Make or Miss',
+  },
+  {
+    icon: 'chart-box-outline',
+    color: COLORS.assigned,
+    title: 'Find your spots',
+    description: 'Your heat map fills in as you shoot',
+  },
+];
 
 export function ProfileSetupScreen() {
   const { user, suggestedName } = useAuth();
@@ -16,6 +35,7 @@ export function ProfileSetupScreen() {
   return (
     <Screen
       hasGradient
+      backdrop={<CourtBackdrop />}
       header={<NavigationBar onBack={signOut} />}
       footer={
         <>
@@ -30,6 +50,8 @@ export function ProfileSetupScreen() {
         onSubmitName={form.focusEmail}
         onSubmitEmail={form.submit}
       />
+      <SectionLabel title="What's next" />
+      <FactList facts={NEXT_STEPS} />
     </Screen>
   );
 }

@@ -56,7 +56,7 @@ export function SignInScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  artwork: { flex: 1, justifyContent: 'flex-end', marginBottom: -SPACING.xl },
+  artwork: { flex: 1, justifyContent: 'flex-end', marginBottom: -SPACING.lg },
   content: { paddingHorizontal: SPACING.lg },
   headline: { marginTop: SPACING.lg, marginBottom: SPACING.sm },
   // The slot keeps its height while empty, so a failure does not move the button.

@@ -71,7 +71,7 @@ function TeamsContent({ navigation }) {
       <EmptyState
         icon="account-group-outline"
         title="Train with your team"
-        message="Join with your coach's code to get workouts, or create a team and coach your own."
+        message="Join with a code to get workouts, or create a team to coach."
       >
         <Button label="Join Team" icon="account-plus-outline" onPress={openJoinTeam} />
         <Button

@@ -7,10 +7,10 @@ import { CourtDrawing } from '../court/CourtDrawing';
 const ZONE_IDS_BY_HEAT_BAND = [[12], [10, 13], [3, 5, 7, 9, 11], [2, 4, 6], [1, 8]];
 // Both are fractions of the window's width. The tilt narrows the baseline, so the court is wider.
 const COURT_WIDTH_SCALE = 1.12;
-const MAX_HEIGHT_SCALE = 0.94;
+const MAX_HEIGHT_SCALE = 0.9;
 
 const FADE_COLORS = [COLORS.background, COLORS.transparent, COLORS.transparent, COLORS.background];
-const FADE_LOCATIONS = [0, 0.24, 0.45, 0.98];
+const FADE_LOCATIONS = [0.05, 0.28, 0.45, 0.96];
 
 function getFill(zoneId) {
   const bandIndex = ZONE_IDS_BY_HEAT_BAND.findIndex((zoneIds) => zoneIds.includes(zoneId));

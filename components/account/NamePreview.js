@@ -29,5 +29,5 @@ export function NamePreview({ name, icon, placeholder, caption }) {
 }
 
 const styles = StyleSheet.create({
-  card: { marginVertical: SPACING.xs, paddingVertical: SPACING.xs },
+  card: { paddingVertical: SPACING.xs },
 });

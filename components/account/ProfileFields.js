@@ -1,5 +1,7 @@
 import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { MAX_DISPLAY_NAME_LENGTH, MIN_DISPLAY_NAME_LENGTH } from '../../functions/domain/limits.js';
 import { displayNameSchema } from '../../functions/domain/schemas.js';
 import { TextField } from '../form/TextField';
@@ -8,7 +10,7 @@ import { NamePreview } from './NamePreview';
 export function ProfileFields({ control, onSubmitName, onSubmitEmail }) {
   const displayName = useWatch({ control, name: 'displayName' });
   return (
-    <>
+    <View style={styles.fields}>
       <TextField
         control={control}
         name="displayName"
@@ -39,6 +41,10 @@ export function ProfileFields({ control, onSubmitName, onSubmitEmail }) {
         placeholder="Your name"
         caption="How a coach sees you on the roster"
       />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.lg, marginTop: SPACING.sm },
+});

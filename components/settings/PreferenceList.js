@@ -46,7 +46,7 @@ export function PreferenceList({
           icon="eye-outline"
           color={COLORS.assigned}
           title="Share free sessions"
-          subtitle="Your current coaches see them all, past and future"
+          subtitle="Lets current coaches see past and future ones"
           value={isSharing}
           isPending={isSharingPending}
           onChange={onChangeSharing}

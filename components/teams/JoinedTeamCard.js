@@ -9,6 +9,7 @@ import { DuePill } from '../assignments/DuePill';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
+import { ListRow } from '../common/ListRow';
 import { CourtThumbnail } from '../court/CourtThumbnail';
 
 const MAX_PREVIEW_COUNT = 2;
@@ -22,7 +23,8 @@ function describePendingWork(assignments) {
 function AssignmentPreview({ assignment, today }) {
   const { workout, drillTotals, dueDate } = assignment;
   return (
-    <CardHeading
+    <ListRow
+      style={styles.preview}
       leading={
         <CourtThumbnail
           width={SIZES.iconSquare}
@@ -58,5 +60,6 @@ export function JoinedTeamCard({ teamName, pendingAssignments, today, onPress })
 }
 
 const styles = StyleSheet.create({
+  preview: { paddingVertical: 0 },
   divider: { height: 1, backgroundColor: COLORS.divider },
 });

@@ -1,0 +1,31 @@
+export const scenarios = {
+  async states(app, seeder) {
+    await app.launch(await seeder.createUser());
+    await app.tap('Teams');
+    await app.tap('Create Team');
+    await app.waitForText("You'll be its coach.");
+    await app.capture('empty');
+
+    await app.tap('Create team');
+    await app.waitForText('Enter a team name');
+    await app.capture('invalid');
+
+    await app.fill('Team name', 'Northside Varsity');
+    await app.capture('full');
+
+    await app.tap('Close');
+    await app.capture('discard');
+    await app.tap('Keep editing');
+
+    await app.fill('Team name', 'Westmoreland Mountaineers Women’s Alumni');
+    await app.failRequests('createTeam', 'too-many-teams');
+    await app.tap('Create team');
+    await app.waitForText('Leave or delete one first');
+    await app.capture('error');
+
+    await app.goOffline();
+    await app.tap('Create team');
+    await app.waitForText("You're offline");
+    await app.capture('offline');
+  },
+};

@@ -1,0 +1,49 @@
+async function openSettings(app, account) {
+  await app.launch(account);
+  await app.tap('Settings');
+  await app.waitForText('Share free sessions');
+}
+
+export const scenarios = {
+  async full(app) {
+    await openSettings(app, 'player');
+    await app.capture('full');
+    await app.capture('end', { scrollTo: 'end' });
+
+    await app.tap('Sign out');
+    await app.capture('sign-out');
+    await app.tap('Stay signed in');
+
+    await app.tap('Leave');
+    await app.capture('leave-team');
+    await app.goOffline();
+    await app.tap('Leave team');
+    await app.capture('leave-team-offline');
+    await app.tap('Cancel');
+
+    await app.tap('Share free sessions');
+    await app.waitForText("You're offline");
+    await app.capture('offline', { scrollTo: 'Share free sessions' });
+
+    await app.goOnline();
+    await app.waitForTextToDisappear("You're offline");
+    await app.tap('Share free sessions');
+    await app.capture('sharing-pending', { scrollTo: 'Share free sessions' });
+  },
+
+  async longest(app) {
+    await openSettings(app, 'extremeCoach');
+    await app.capture('longest');
+
+    await app.tap('Delete account');
+    await app.capture('delete-account');
+    await app.failRequests('deleteAccount');
+    await app.tap('Delete everything');
+    await app.waitForText("Deletion didn't finish");
+    await app.capture('deletion-interrupted');
+
+    await app.hangRequests('deleteAccount');
+    await app.tap('Finish deleting');
+    await app.capture('deleting');
+  },
+};
