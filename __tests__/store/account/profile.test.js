@@ -1,0 +1,40 @@
+import { saveProfile, selectProfile } from '../../../store/account/profile';
+import { launchDeviceWithProfile } from '../../support/accountDevice';
+import { readDocument } from '../../support/admin';
+import { createAccount } from '../../support/fixtures';
+
+const PROFILE_FIELDS = { displayName: 'Maya O.', email: null };
+
+test('creates a profile with sharing off', async () => {
+  const device = await launchDeviceWithProfile(await createAccount({ hasProfile: false }));
+
+  await device.dispatch(saveProfile(PROFILE_FIELDS));
+
+  expect(await readDocument(`users/${device.userId}`)).toEqual({
+    id: device.userId,
+    ...PROFILE_FIELDS,
+    shareFreeSessions: false,
+    createdAt: expect.any(Number),
+  });
+});
+
+test('keeps the other fields of an existing profile', async () => {
+  const device = await launchDeviceWithProfile(await createAccount({ shareFreeSessions: true }));
+  const earlierProfile = await readDocument(`users/${device.userId}`);
+
+  await device.dispatch(saveProfile(PROFILE_FIELDS));
+
+  expect(await readDocument(`users/${device.userId}`)).toEqual({
+    ...earlierProfile,
+    ...PROFILE_FIELDS,
+  });
+});
+
+test('shows a confirmed change while the listener is disconnected', async () => {
+  const device = await launchDeviceWithProfile(await createAccount());
+  await device.setFirestoreReachable(false);
+
+  await device.dispatch(saveProfile({ shareFreeSessions: true }));
+
+  expect(device.select(selectProfile).shareFreeSessions).toBe(true);
+});
