@@ -51,7 +51,8 @@ const styles = StyleSheet.create({
     minWidth: SIZES.touchTarget,
     maxWidth: 200,
     minHeight: SIZES.touchTarget,
-    paddingHorizontal: SPACING.lg,
+    // Four filter chips fit the content width of a 360 pt screen.
+    paddingHorizontal: 14,
     borderRadius: RADII.pill,
     backgroundColor: COLORS.control,
   },

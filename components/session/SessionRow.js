@@ -1,13 +1,11 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '../../constants/theme';
 import { formatRelativeDate, getLocalDate } from '../../utils/dates';
-import { describeTotals, formatDuration, formatTotals, getSessionTitle } from '../../utils/format';
-import { AppText } from '../common/AppText';
-import { PercentageFigure } from '../common/Figure';
+import { describeTotals, formatDuration, getSessionTitle } from '../../utils/format';
 import { ListRow } from '../common/ListRow';
 import { Pill } from '../common/Pill';
+import { TotalsFigure } from '../common/TotalsFigure';
 import { CourtThumbnail } from '../court/CourtThumbnail';
 
 function getStatusPill(session, isUploadRejected) {
@@ -44,19 +42,8 @@ export const SessionRow = memo(function SessionRow({
       title={title}
       subtitle={subtitle}
       badge={statusPill && <Pill {...statusPill} />}
-      trailing={
-        <View style={styles.result}>
-          <PercentageFigure totals={session} />
-          <AppText variant="caption" color={COLORS.textSecondary}>
-            {formatTotals(session)}
-          </AppText>
-        </View>
-      }
+      trailing={<TotalsFigure totals={session} />}
       onPress={() => onPress(session.id)}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  result: { alignItems: 'flex-end' },
 });
