@@ -30,6 +30,9 @@ export const COURT_COLORS = {
   emptyZone: '#2E2E2E',
 };
 
+/** Gold, silver and bronze, for ranks 1 to 3. */
+export const MEDAL_COLORS = [COLORS.warning, '#D4D4D8', '#E09A62'];
+
 /** Heat map colours from the lowest band to the highest, each with a readable label colour. */
 export const HEAT_COLORS = [
   { fill: '#1F4E8C', text: COLORS.text },

@@ -16,6 +16,19 @@ function getEntryStatus(entry, isOnline) {
   return isOnline ? entry.status : 'offline';
 }
 
+/** Keeps subscriptions open while the component is mounted, without rendering when they change. */
+export function useRetainedSubscriptions(subscriptions) {
+  const dispatch = useDispatch();
+  const retainAll = useEffectEvent(() =>
+    subscriptions.map((subscription) => dispatch(retainSubscription(subscription))),
+  );
+  const joinedKeys = subscriptions.map((subscription) => subscription.key).join();
+  useEffect(() => {
+    const releaseFunctions = retainAll();
+    return () => releaseFunctions.forEach((release) => release());
+  }, [joinedKeys]);
+}
+
 /**
  * Keeps subscriptions open while the component is mounted.
  * Returns `{ dataList, status, errorCode, retry }`. status is 'loading', 'live', 'offline' or
@@ -27,14 +40,7 @@ export function useSubscriptions(subscriptions) {
   const keys = subscriptions.map((subscription) => subscription.key);
   const entries = useSelector((state) => keys.map((key) => state.subscriptions[key]), shallowEqual);
 
-  const retainAll = useEffectEvent(() =>
-    subscriptions.map((subscription) => dispatch(retainSubscription(subscription))),
-  );
-  const joinedKeys = keys.join();
-  useEffect(() => {
-    const releaseFunctions = retainAll();
-    return () => releaseFunctions.forEach((release) => release());
-  }, [joinedKeys]);
+  useRetainedSubscriptions(subscriptions);
 
   return {
     dataList: useMemo(() => entries.map((entry) => entry?.data), [entries]),
@@ -48,4 +54,12 @@ export function useSubscriptions(subscriptions) {
 export function useSubscription(subscription) {
   const { dataList, ...result } = useSubscriptions(subscription ? [subscription] : []);
   return { data: dataList[0], ...result };
+}
+
+/** Returns one `{ status, retry }` for the results of several subscription hooks. */
+export function combineResults(results) {
+  return {
+    status: combineStatuses(results.map((result) => result.status)),
+    retry: () => results.forEach((result) => result.retry()),
+  };
 }

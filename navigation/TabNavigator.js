@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { useCoachedTeamCaches } from '../hooks/coach/useCoachedTeamCaches';
 import { CourtStatsScreen } from '../screens/CourtStatsScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { HomeScreen } from '../screens/HomeScreen';
@@ -50,6 +51,8 @@ const TABS = [
 ];
 
 export function TabNavigator() {
+  useCoachedTeamCaches();
+
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {TABS.map(({ name, title, icon, firstRouteName, firstScreen }) => (

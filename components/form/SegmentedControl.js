@@ -12,7 +12,7 @@ export function SegmentedControl({ options, value, onChange, style }) {
         const isSelected = option.value === value;
         return (
           <PressableScale
-            key={option.value}
+            key={option.label}
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}

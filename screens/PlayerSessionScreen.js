@@ -1,0 +1,62 @@
+import { EmptyState } from '../components/feedback/EmptyState';
+import { RemoteFallback, StaleDataBanner } from '../components/feedback/RemoteStatus';
+import { Skeleton } from '../components/feedback/Skeleton';
+import { NavigationBar } from '../components/layout/NavigationBar';
+import { Screen } from '../components/layout/Screen';
+import { SessionBreakdown } from '../components/session/SessionBreakdown';
+import { SessionHeader } from '../components/session/SessionHeader';
+import { UnavailableState } from '../components/team/UnavailableState';
+import { COLORS } from '../constants/theme';
+import { useCoachedPlayer } from '../hooks/coach/useCoachedPlayer';
+import { useToday } from '../hooks/useToday';
+import { listResumedSessions } from '../utils/session/workoutResults';
+
+/** A coach's read-only view of one player's session. */
+export function PlayerSessionScreen({ navigation, route }) {
+  const { teamId, playerId, sessionId } = route.params;
+  const today = useToday();
+  const { player, sessions, missingSubject, status, retry } = useCoachedPlayer(teamId, playerId);
+  const session = sessions?.find(({ id }) => id === sessionId);
+
+  function renderContent() {
+    if (missingSubject)
+      return <UnavailableState subject={missingSubject} onBack={navigation.popToTop} />;
+    if (!sessions)
+      return (
+        <RemoteFallback
+          status={status}
+          subject="this session"
+          skeleton={<Skeleton blockHeights={[52, 69, 300]} />}
+          onRetry={retry}
+        />
+      );
+    if (!session) {
+      return (
+        <EmptyState
+          icon="eye-off-outline"
+          color={COLORS.textSecondary}
+          title="This session is no longer available"
+          message={`${player.displayName} deleted it or stopped sharing it.`}
+          actionLabel="Go back"
+          onAction={navigation.goBack}
+        />
+      );
+    }
+    return (
+      <>
+        <SessionHeader session={session} today={today} />
+        <StaleDataBanner status={status} />
+        <SessionBreakdown
+          session={session}
+          earlierSessions={listResumedSessions(sessions, session)}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Screen header={<NavigationBar title={player?.displayName} onBack={navigation.goBack} />}>
+      {renderContent()}
+    </Screen>
+  );
+}

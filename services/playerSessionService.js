@@ -1,0 +1,43 @@
+import { collection, orderBy, query, Timestamp, where } from 'firebase/firestore';
+import { z } from 'zod';
+
+import { drillsSchema } from '../functions/domain/schemas.js';
+import { subscribeToQuery } from './firestoreListeners';
+
+const drillTotalsSchema = z.record(z.string(), z.object({ attempts: z.int(), makes: z.int() }));
+
+// The rules cannot validate these two fields, and another user wrote them.
+function parseDrillFields(session) {
+  if (!session.workout) return { ...session, drillTotals: {} };
+  return {
+    ...session,
+    workout: {
+      ...session.workout,
+      drills: drillsSchema.safeParse(session.workout.drills).data ?? [],
+    },
+    drillTotals: drillTotalsSchema.safeParse(session.drillTotals).data ?? {},
+  };
+}
+
+/**
+ * Reports playerId's finished sessions that started at or after startTime. teamId selects that team's
+ * assigned sessions, or free sessions when null: the rules allow a coach only these two queries.
+ */
+export function subscribeToPlayerSessions(
+  { firestore },
+  { playerId, teamId, startTime },
+  observer,
+) {
+  const sessionsQuery = query(
+    collection(firestore, 'sessions'),
+    where('userId', '==', playerId),
+    where('teamId', '==', teamId),
+    where('startedAt', '>=', Timestamp.fromMillis(startTime)),
+    orderBy('startedAt', 'desc'),
+  );
+  return subscribeToQuery(sessionsQuery, {
+    ...observer,
+    onData: (sessions) =>
+      observer.onData(sessions.filter((session) => session.endedAt !== null).map(parseDrillFields)),
+  });
+}
