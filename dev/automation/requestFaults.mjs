@@ -1,5 +1,10 @@
+import { PREVIEW_URL } from '../scripts/metro.mjs';
+
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1'];
-const CORS_HEADERS = { 'access-control-allow-origin': '*' };
+const CORS_HEADERS = {
+  'access-control-allow-origin': PREVIEW_URL,
+  'access-control-allow-credentials': 'true',
+};
 // Every callable except lookupCode changes data.
 const WRITE_URL = /:commit|\/us-central1\/(?!lookupCode)/;
 

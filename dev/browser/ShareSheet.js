@@ -3,11 +3,14 @@ import { Clipboard } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
+import { CardList } from '../../components/common/CardList';
+import { IconSquare } from '../../components/common/IconSquare';
+import { ListRow } from '../../components/common/ListRow';
 import { BottomSheet } from '../../components/overlay/BottomSheet';
 import { COLORS } from '../../constants/theme';
 import { createPrompt } from '../prompt';
 
-const FILE_PREVIEW_LINE_COUNT = 6;
+const BYTES_PER_KILOBYTE = 1000;
 
 const sharePrompt = createPrompt();
 
@@ -36,26 +39,35 @@ export function ShareSheet() {
   if (!request) return null;
 
   const { message, file } = request;
-  const action = file ? (
-    <Button label="Download" icon="download" onPress={() => downloadFile(file)} />
-  ) : (
-    <Button label="Copy message" icon="content-copy" onPress={() => copyMessage(message)} />
-  );
+  if (!file) {
+    return (
+      <BottomSheet
+        title="Share"
+        footer={
+          <Button label="Copy message" icon="content-copy" onPress={() => copyMessage(message)} />
+        }
+        onDismiss={sharePrompt.close}
+      >
+        <Card>
+          <AppText selectable>{message}</AppText>
+        </Card>
+      </BottomSheet>
+    );
+  }
 
   return (
-    <BottomSheet title="Share" footer={action} onDismiss={sharePrompt.close}>
-      <Card>
-        <AppText selectable>{file ? file.fileName : message}</AppText>
-        {file && (
-          <AppText
-            variant="caption"
-            color={COLORS.textSecondary}
-            numberOfLines={FILE_PREVIEW_LINE_COUNT}
-          >
-            {file.contents}
-          </AppText>
-        )}
-      </Card>
+    <BottomSheet
+      title="Share"
+      footer={<Button label="Download" icon="download" onPress={() => downloadFile(file)} />}
+      onDismiss={sharePrompt.close}
+    >
+      <CardList>
+        <ListRow
+          leading={<IconSquare icon="file-table-outline" color={COLORS.success} />}
+          title={file.fileName}
+          subtitle={`${Math.ceil(new Blob([file.contents]).size / BYTES_PER_KILOBYTE)} KB`}
+        />
+      </CardList>
     </BottomSheet>
   );
 }
