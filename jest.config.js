@@ -36,6 +36,7 @@ function createNativeProject(platform, directories) {
 
 module.exports = {
   testTimeout: 90_000,
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...SHARED_OPTIONS,

@@ -1,5 +1,4 @@
 import { signInWithCredential } from 'firebase/auth';
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 
 import {
@@ -14,9 +13,11 @@ import { createMemoryStorage, openStorageConnection } from './fakes/storage';
 import { createFakeAppState, createFakeClock, createFakeNetwork } from './fakes/system';
 import {
   closeFirebaseClient,
+  connectFirestore,
   createFirebaseClient,
   createGoogleCredential,
   createIdentity,
+  disconnectFirestore,
 } from './firebaseClient';
 import { testTeardown } from './teardown';
 
@@ -59,7 +60,7 @@ export function createDevice(account, hosts) {
         await signInWithCredential(firebase.auth, createGoogleCredential(account.identity));
       }
       isFirstStart = false;
-      if (!isFirestoreReachable) await disableNetwork(firebase.firestore);
+      if (!isFirestoreReachable) await disconnectFirestore(firebase);
       return device.dependencies;
     },
 
@@ -77,8 +78,8 @@ export function createDevice(account, hosts) {
       if (isReachable === isFirestoreReachable) return;
       isFirestoreReachable = isReachable;
       if (!device.dependencies) return;
-      const { firestore } = device.dependencies.firebase;
-      await (isReachable ? enableNetwork(firestore) : disableNetwork(firestore));
+      const { firebase } = device.dependencies;
+      await (isReachable ? connectFirestore(firebase) : disconnectFirestore(firebase));
     },
 
     async goOffline() {
