@@ -23,7 +23,7 @@ export const COURT_BOUNDARIES = {
 
 /** Each zone's outline, and the center and available width of its label, by zone id. */
 export const ZONE_SHAPES = {
-  1: { path: 'M204 0V50A46 46 0 0 0 296 50V0Z', labelX: 250, labelY: 62, labelWidth: 84 },
+  1: { path: 'M204 0V50A46 46 0 0 0 296 50V0Z', labelX: 250, labelY: 56, labelWidth: 76 },
   2: {
     path: 'M168 0H204V50A46 46 0 0 0 296 50V0H332V170H168Z',
     labelX: 250,
@@ -33,9 +33,9 @@ export const ZONE_SHAPES = {
   3: { path: 'M68 0H168V128H68Z', labelX: 118, labelY: 64, labelWidth: 92 },
   4: {
     path: 'M68 128H168V170H180A70 70 0 0 0 191 207.7L161.4 287A182 182 0 0 1 68 128Z',
-    labelX: 136,
-    labelY: 200,
-    labelWidth: 88,
+    labelX: 137,
+    labelY: 198,
+    labelWidth: 80,
   },
   5: {
     path: 'M191 207.7A70 70 0 0 0 309 207.7L338.6 287A182 182 0 0 1 161.4 287Z',
@@ -45,18 +45,18 @@ export const ZONE_SHAPES = {
   },
   6: {
     path: 'M432 128H332V170H320A70 70 0 0 1 309 207.7L338.6 287A182 182 0 0 0 432 128Z',
-    labelX: 364,
-    labelY: 200,
-    labelWidth: 88,
+    labelX: 363,
+    labelY: 198,
+    labelWidth: 80,
   },
   7: { path: 'M432 0H332V128H432Z', labelX: 382, labelY: 64, labelWidth: 92 },
-  8: { path: 'M180 170A70 70 0 0 0 320 170Z', labelX: 250, labelY: 202, labelWidth: 104 },
-  9: { path: 'M0 0H68V128H0Z', labelX: 34, labelY: 64, labelWidth: 64 },
+  8: { path: 'M180 170A70 70 0 0 0 320 170Z', labelX: 250, labelY: 198, labelWidth: 92 },
+  9: { path: 'M0 0H68V128H0Z', labelX: 33, labelY: 64, labelWidth: 60 },
   10: {
     path: 'M0 128H68A182 182 0 0 0 161.4 287L133.7 361A332 332 0 0 1 0 268.5Z',
     labelX: 70,
     labelY: 272,
-    labelWidth: 100,
+    labelWidth: 90,
   },
   11: {
     path: 'M161.4 287A182 182 0 0 0 338.6 287L366.3 361A332 332 0 0 1 133.7 361Z',
@@ -68,9 +68,9 @@ export const ZONE_SHAPES = {
     path: 'M500 128H432A182 182 0 0 1 338.6 287L366.3 361A332 332 0 0 0 500 268.5Z',
     labelX: 430,
     labelY: 272,
-    labelWidth: 100,
+    labelWidth: 90,
   },
-  13: { path: 'M500 0H432V128H500Z', labelX: 466, labelY: 64, labelWidth: 64 },
+  13: { path: 'M500 0H432V128H500Z', labelX: 467, labelY: 64, labelWidth: 60 },
   14: {
     path: 'M0 268.5A332 332 0 0 0 500 268.5V452H0Z',
     labelX: 250,

@@ -5,12 +5,13 @@ import { Figure } from '../components/common/Figure';
 import { Screen } from '../components/layout/Screen';
 import { CompletionOverlay } from '../components/live/CompletionOverlay';
 import { DiscardSessionDialog } from '../components/live/DiscardSessionDialog';
+import { DoubleTapGuard } from '../components/live/DoubleTapGuard';
 import { DrillPickerSheet } from '../components/live/DrillPickerSheet';
 import { DrillStrip } from '../components/live/DrillStrip';
 import { IdleSessionDialog } from '../components/live/IdleSessionDialog';
 import { LiveCourt } from '../components/live/LiveCourt';
 import { LiveHeader } from '../components/live/LiveHeader';
-import { LiveNotice } from '../components/live/LiveNotice';
+import { LiveNotice, LiveNoticeSheet } from '../components/live/LiveNotice';
 import { CompactLiveScore, LiveScore } from '../components/live/LiveScore';
 import { LiveToolbar } from '../components/live/LiveToolbar';
 import { SetForm } from '../components/live/SetForm';
@@ -47,11 +48,13 @@ export function LiveSessionScreen() {
   const setForm = useSetForm({ initialAttempts: session.lastSetAttempts, onSave: logger.logSet });
   const exit = useSessionExit();
   const idlePrompt = useIdlePrompt();
-  const { notice, acknowledgeNotice } = useLiveNotice();
+  const { notice, openedNotice, openNotice, closeNotice } = useLiveNotice();
   const today = useToday();
   const [isPickingDrill, setIsPickingDrill] = useState(false);
   useKeepAwake();
 
+  const hasOverlay =
+    isPickingDrill || openedNotice || exit.isConfirmingDiscard || idlePrompt.isOpen;
   const streakLabel = mode === 'single' ? formatStreak(session.makeStreak) : null;
 
   return (
@@ -91,7 +94,7 @@ export function LiveSessionScreen() {
             targetZoneIds={currentDrill?.zoneIds}
             onZonePress={logger.chooseZone}
           />
-          {notice && <LiveNotice notice={notice} onAcknowledge={acknowledgeNotice} />}
+          {notice && <LiveNotice notice={notice} onPress={openNotice} />}
           {logger.completion && <CompletionOverlay completion={logger.completion} />}
         </View>
       </View>
@@ -114,8 +117,10 @@ export function LiveSessionScreen() {
             <SetForm form={setForm} zoneId={selectedZoneId} size={setFormSize} />
           )}
         </View>
+        {!hasOverlay && <DoubleTapGuard />}
       </View>
 
+      {openedNotice && <LiveNoticeSheet notice={openedNotice} onDismiss={closeNotice} />}
       {isPickingDrill && workout && (
         <DrillPickerSheet
           workout={workout}

@@ -1,3 +1,5 @@
+import { act, fireEvent } from '@testing-library/react-native';
+
 import { getZone } from '../../functions/domain/zones';
 
 export async function selectZone(phone, zoneId) {
@@ -35,4 +37,12 @@ export async function finishAndReturnHome(phone) {
 export function getSessionTotal(phone) {
   const { props } = phone.getByLabelText(/^Session total, /);
   return (props['aria-label'] ?? props.accessibilityLabel).replace('Session total, ', '');
+}
+
+/** Presses the control with label pressCount times, with no render between the presses. */
+export function pressRapidly(phone, label, pressCount) {
+  const control = phone.getByLabelText(label);
+  act(() => {
+    for (let index = 0; index < pressCount; index += 1) fireEvent.press(control);
+  });
 }

@@ -1,39 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+
 import { COLORS } from '../../constants/theme';
 import { getDrillTotals, isDrillComplete } from '../../functions/domain/progress.js';
-import {
-  formatMakeProgress,
-  formatRepProgress,
-  formatZoneNames,
-} from '../../utils/session/drillText';
+import { formatDrillMakes, formatDrillReps, formatZoneNames } from '../../utils/session/drillText';
+import { AppText } from '../common/AppText';
 import { CardList } from '../common/CardList';
 import { Figure } from '../common/Figure';
 import { ListRow } from '../common/ListRow';
-import { Pill } from '../common/Pill';
 import { CourtThumbnail } from '../court/CourtThumbnail';
 import { BottomSheet } from '../overlay/BottomSheet';
 
-function DrillOption({ drill, drillTotals, isCurrent, onPress }) {
+function getDrillStatus(isCurrent, isComplete) {
+  if (isCurrent) return { label: 'Now', color: COLORS.primary };
+  return isComplete ? { label: 'Done', color: COLORS.success } : null;
+}
+
+function DrillOption({ drill, position, drillTotals, isCurrent, onPress }) {
   const totals = getDrillTotals(drill, drillTotals);
-  const isComplete = isDrillComplete(drill, drillTotals);
+  const title = `${position}. ${drill.name}`;
+  const status = getDrillStatus(isCurrent, isDrillComplete(drill, drillTotals));
   return (
     <ListRow
-      aria-label={`${drill.name}, ${formatRepProgress(drill, totals)}, ${formatZoneNames(drill.zoneIds)}`}
+      aria-label={`${title}, ${formatDrillReps(drill, totals)}, ${formatZoneNames(drill.zoneIds)}`}
       aria-selected={isCurrent}
       leading={<CourtThumbnail zoneIds={drill.zoneIds} />}
-      title={drill.name}
-      subtitle={formatMakeProgress(drill, totals)}
-      badge={
-        <>
-          {isCurrent && <Pill label="Now" color={COLORS.primary} />}
-          {isComplete && !isCurrent && <Pill label="Done" color={COLORS.success} />}
-        </>
-      }
+      title={title}
+      subtitle={formatDrillMakes(drill, totals)}
       trailing={
-        <Figure
-          value={totals.attempts}
-          suffix={`/${drill.repTarget}`}
-          color={isComplete ? COLORS.success : COLORS.text}
-        />
+        <View style={styles.progress}>
+          <Figure value={totals.attempts} suffix={`/${drill.repTarget}`} />
+          {status && (
+            <AppText variant="overline" color={status.color}>
+              {status.label}
+            </AppText>
+          )}
+        </View>
       }
       onPress={onPress}
     />
@@ -50,10 +51,11 @@ export function DrillPickerSheet({ workout, currentDrill, drillTotals, onPick, o
   return (
     <BottomSheet title={workout.name} onDismiss={onDismiss}>
       <CardList>
-        {workout.drills.map((drill) => (
+        {workout.drills.map((drill, index) => (
           <DrillOption
             key={drill.id}
             drill={drill}
+            position={index + 1}
             drillTotals={drillTotals}
             isCurrent={drill.id === currentDrill.id}
             onPress={() => pickDrill(drill)}
@@ -63,3 +65,7 @@ export function DrillPickerSheet({ workout, currentDrill, drillTotals, onPick, o
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { alignItems: 'flex-end' },
+});

@@ -8,7 +8,7 @@ import {
 } from '../../functions/domain/progress.js';
 import { ROW_HEIGHTS } from '../../utils/live/liveLayout';
 import { getOffTargetWarning } from '../../utils/live/liveText';
-import { formatRepProgress, formatZoneNames } from '../../utils/session/drillText';
+import { formatDrillReps, formatZoneNames } from '../../utils/session/drillText';
 import { AppText } from '../common/AppText';
 import { Figure } from '../common/Figure';
 import { Icon } from '../common/Icon';
@@ -18,7 +18,7 @@ import { ProgressBar } from '../common/ProgressBar';
 const COMPLETE_NOTICE = {
   icon: 'check-circle',
   color: COLORS.success,
-  message: 'All drills done. Finish, or keep shooting.',
+  message: 'All drills done.\nTap Finish, or keep shooting.',
 };
 
 function getNotice({ drills, drill, drillTotals, selectedZoneId }) {
@@ -86,7 +86,7 @@ export function DrillStrip({ drills, drill, drillTotals, selectedZoneId, isCompa
   const totals = getDrillTotals(drill, drillTotals);
   const position = `${drills.indexOf(drill) + 1} of ${drills.length}`;
   const notice = getNotice({ drills, drill, drillTotals, selectedZoneId });
-  const description = `Drill ${position}, ${drill.name}, ${formatRepProgress(drill, totals)}`;
+  const description = `Drill ${position}, ${drill.name}, ${formatDrillReps(drill, totals)}`;
 
   return (
     <PressableScale

@@ -8,7 +8,7 @@ export function IdleSessionDialog({ lastLoggedAt, today, onFinish, onContinue })
     <ConfirmDialog
       icon="timer-sand"
       title="Still shooting?"
-      message={`Last shot: ${date}, ${formatTimeOfDay(lastLoggedAt)}.\nFinish to save this session as it was then, and start a new one for your next shots.`}
+      message={`Last shot: ${date}, ${formatTimeOfDay(lastLoggedAt)}.\nIf that was the end, finish this session so new shots get one of their own.`}
       confirmLabel="Finish this session"
       cancelLabel="Keep going"
       onConfirm={onFinish}

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     height: SIZES.navigationBar,
-    paddingBottom: SPACING.sm,
+    paddingBottom: SPACING.xs,
   },
   leading: { width: SIDE_WIDTH, flexShrink: 1, paddingLeft: SPACING.xs },
   trailing: { minWidth: SIDE_WIDTH, paddingLeft: SPACING.sm, paddingRight: SPACING.lg },

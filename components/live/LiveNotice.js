@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { COLORS, SIZES, SPACING } from '../../constants/theme';
@@ -8,34 +8,28 @@ import { Pill } from '../common/Pill';
 import { PressableScale } from '../common/PressableScale';
 import { BottomSheet } from '../overlay/BottomSheet';
 
-/** A warning in the court's empty corner, where it moves nothing. A tap explains it. */
-export function LiveNotice({ notice: { label, title, message }, onAcknowledge }) {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-
+/** A warning in the court's empty corner, where it moves nothing. */
+export function LiveNotice({ notice: { label, title }, onPress }) {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 
-  function closeSheet() {
-    setIsSheetOpen(false);
-    onAcknowledge();
-  }
-
   return (
-    <>
-      <PressableScale aria-label={label} onPress={() => setIsSheetOpen(true)} style={styles.button}>
-        <Pill icon="alert" label={label} color={COLORS.textOnAccent} style={styles.pill} />
-      </PressableScale>
-      {isSheetOpen && (
-        <BottomSheet
-          title={title}
-          onDismiss={closeSheet}
-          footer={<Button label="Got it" variant="secondary" onPress={closeSheet} />}
-        >
-          <AppText color={COLORS.textSecondary}>{message}</AppText>
-        </BottomSheet>
-      )}
-    </>
+    <PressableScale aria-label={label} onPress={() => onPress()} style={styles.button}>
+      <Pill icon="alert" label={label} color={COLORS.textOnAccent} style={styles.pill} />
+    </PressableScale>
+  );
+}
+
+export function LiveNoticeSheet({ notice: { title, message }, onDismiss }) {
+  return (
+    <BottomSheet
+      title={title}
+      onDismiss={onDismiss}
+      footer={<Button label="Got it" variant="secondary" onPress={onDismiss} />}
+    >
+      <AppText color={COLORS.textSecondary}>{message}</AppText>
+    </BottomSheet>
   );
 }
 

@@ -8,8 +8,13 @@ import { AppText } from '../common/AppText';
 import { Figure, PercentageFigure } from '../common/Figure';
 import { Pill } from '../common/Pill';
 
-// From this many attempts on, the figures are one size smaller so that they fit a narrow screen.
-const LONG_SCORE_ATTEMPTS = 1000;
+/** Returns smaller FIGURE_SIZES keys as attempts gains digits, so that the score fits 360 points. */
+function getFigureSizes(attempts) {
+  if (attempts >= 10_000) return { count: 'md', percentage: 'md', compact: 'sm' };
+  if (attempts >= 1000) return { count: 'lg', percentage: 'lg', compact: 'md' };
+  if (attempts >= 100) return { count: 'xl', percentage: 'xl', compact: 'lg' };
+  return { count: 'xxl', percentage: 'xl', compact: 'lg' };
+}
 
 function ScoreFigures({ totals, countSize, percentageSize, style, children }) {
   return (
@@ -20,28 +25,39 @@ function ScoreFigures({ totals, countSize, percentageSize, style, children }) {
     >
       <Figure value={totals.makes} suffix={`/${totals.attempts}`} size={countSize} />
       {children}
-      <PercentageFigure totals={totals} size={percentageSize} color={COLORS.primary} />
+      <PercentageFigure
+        totals={totals}
+        size={percentageSize}
+        color={totals.attempts > 0 ? COLORS.primary : COLORS.outline}
+      />
     </View>
+  );
+}
+
+function ScoreStatus({ selectedZoneId, streakLabel }) {
+  if (selectedZoneId === null) {
+    return <Pill icon="gesture-tap" label="Tap a zone to start" color={COLORS.primary} />;
+  }
+  if (streakLabel) return <Pill icon="fire" label={streakLabel} color={COLORS.warning} />;
+  return (
+    <AppText variant="captionStrong" color={COLORS.textSecondary} numberOfLines={1}>
+      {getZone(selectedZoneId).name}
+    </AppText>
   );
 }
 
 /** The session's totals and FG%, around the run of makes or else the selected zone's name. */
 export function LiveScore({ totals, selectedZoneId, streakLabel }) {
-  const isLong = totals.attempts >= LONG_SCORE_ATTEMPTS;
+  const sizes = getFigureSizes(totals.attempts);
   return (
     <ScoreFigures
       totals={totals}
-      countSize={isLong ? 'lg' : 'xxl'}
-      percentageSize={isLong ? 'lg' : 'xl'}
+      countSize={sizes.count}
+      percentageSize={sizes.percentage}
       style={styles.row}
     >
       <View style={styles.status}>
-        {streakLabel && <Pill icon="fire" label={streakLabel} color={COLORS.warning} />}
-        {!streakLabel && selectedZoneId && (
-          <AppText variant="captionStrong" color={COLORS.textSecondary} numberOfLines={1}>
-            {getZone(selectedZoneId).name}
-          </AppText>
-        )}
+        <ScoreStatus selectedZoneId={selectedZoneId} streakLabel={streakLabel} />
       </View>
     </ScoreFigures>
   );
@@ -49,7 +65,7 @@ export function LiveScore({ totals, selectedZoneId, streakLabel }) {
 
 /** The score for the header of a short screen. */
 export function CompactLiveScore({ totals }) {
-  const size = totals.attempts >= LONG_SCORE_ATTEMPTS ? 'md' : 'lg';
+  const size = getFigureSizes(totals.attempts).compact;
   return (
     <ScoreFigures totals={totals} countSize={size} percentageSize={size} style={styles.compact} />
   );

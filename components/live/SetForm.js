@@ -6,7 +6,7 @@ import { formatQuantity, formatTotals } from '../../utils/format';
 import { ROW_GAP } from '../../utils/live/liveLayout';
 import { listPickerOptions, parseCount } from '../../utils/live/setInput';
 import { Button } from '../common/Button';
-import { IconButton } from '../common/IconButton';
+import { TextButton } from '../common/TextButton';
 import { FieldError } from '../form/FieldError';
 import { CountField } from './CountField';
 import { NumberPicker } from './NumberPicker';
@@ -16,9 +16,9 @@ const FIELDS = {
   attempts: { label: 'Attempts', noun: 'attempt' },
 };
 
-function getSaveLabel(counts, zoneId, isSmall) {
+function getSaveLabel({ counts, error }, zoneId, isSmall) {
   if (zoneId === null) return 'Tap a zone first';
-  if (!counts) return 'Save';
+  if (!counts) return error ? 'Save' : 'Pick your makes';
   const label = `Save ${formatTotals(counts)}`;
   return isSmall ? label : `${label} · ${getZone(zoneId).name}`;
 }
@@ -50,18 +50,13 @@ function PickerRow({ form, leadingInset }) {
       )}
       {/* The iOS number pad has no key that closes it. */}
       {isTyping && (
-        <IconButton
-          icon="keyboard-close"
-          accessibilityLabel="Hide keyboard"
-          onPress={form.stopTyping}
-          style={styles.hideKeyboard}
-        />
+        <TextButton label="Done" accessibilityLabel="Done typing" onPress={form.stopTyping} />
       )}
     </>
   );
 }
 
-/** Set mode's controls, which fill their parent. form is from useSetForm; size is 'large', 'medium' or 'small'. */
+/** Set mode's controls. form is from useSetForm, and size is 'large', 'medium' or 'small'. */
 export function SetForm({ form, zoneId, size }) {
   const isSmall = size === 'small';
 
@@ -83,12 +78,12 @@ export function SetForm({ form, zoneId, size }) {
 
   const saveButton = (
     <Button
-      label={getSaveLabel(form.counts, zoneId, isSmall)}
+      label={getSaveLabel(form, zoneId, isSmall)}
       accessibilityLabel="Save set"
       size={isSmall ? 'medium' : 'large'}
       isDisabled={!form.counts || zoneId === null}
       onPress={form.saveSet}
-      style={isSmall && styles.fill}
+      style={styles.saveButton}
     />
   );
 
@@ -122,12 +117,12 @@ export function SetForm({ form, zoneId, size }) {
 }
 
 const styles = StyleSheet.create({
-  form: { flex: 1, justifyContent: 'space-between', gap: ROW_GAP },
+  form: { flex: 1, gap: ROW_GAP },
   row: { flexDirection: 'row', gap: SPACING.sm },
-  stepperRow: { flexGrow: 2, flexBasis: 52, maxHeight: 104 },
+  stepperRow: { flexGrow: 2, flexBasis: 52, maxHeight: 88 },
   pickerRow: { flexGrow: 1, flexBasis: SIZES.touchTarget, maxHeight: 64 },
   fill: { flex: 1 },
   narrowField: { width: 64 },
   error: { flex: 1, justifyContent: 'center' },
-  hideKeyboard: { alignSelf: 'center' },
+  saveButton: { flexGrow: 1 },
 });

@@ -30,23 +30,21 @@ function ShotButton({ label, icon, color, caption, style, onPress }) {
 
 /** Miss and Make, which fill their parent. onShot receives whether the shot was a make. */
 export function ShotButtons({ hasZone, streakLabel, onShot }) {
-  const hint = hasZone ? null : 'Tap a zone first';
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, !hasZone && styles.inactive]}>
       <ShotButton
         label="Miss"
         icon="close"
-        color={hasZone ? COLORS.danger : COLORS.textSecondary}
-        caption={hint}
-        style={hasZone && styles.miss}
+        color={COLORS.danger}
+        style={styles.miss}
         onPress={() => onShot(false)}
       />
       <ShotButton
         label="Make"
         icon="check"
-        color={hasZone ? COLORS.textOnAccent : COLORS.textSecondary}
-        caption={hint ?? streakLabel}
-        style={hasZone && styles.make}
+        color={COLORS.textOnAccent}
+        caption={streakLabel}
+        style={styles.make}
         onPress={() => onShot(true)}
       />
     </View>
@@ -59,15 +57,14 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 1,
-    borderColor: COLORS.divider,
     borderRadius: RADII.court,
-    backgroundColor: COLORS.card,
   },
+  inactive: { opacity: 0.35 },
   miss: {
+    borderWidth: 1,
     borderColor: applyOpacity(COLORS.danger, 0.4),
     backgroundColor: getTintColor(COLORS.danger),
   },
-  make: { borderColor: COLORS.success, backgroundColor: COLORS.success },
+  make: { backgroundColor: COLORS.success },
   caption: { position: 'absolute', bottom: SPACING.sm },
 });

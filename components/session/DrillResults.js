@@ -2,7 +2,7 @@ import { COLORS } from '../../constants/theme';
 import { getDrillTotals, isDrillComplete } from '../../functions/domain/progress.js';
 import { subtractTotals, sumTotals, sumTotalsByKey } from '../../functions/domain/totals.js';
 import { formatPercentage, formatQuantity, formatTotals } from '../../utils/format';
-import { formatMakeProgress, formatRepProgress } from '../../utils/session/drillText';
+import { formatDrillMakes, formatDrillReps } from '../../utils/session/drillText';
 import { CardList } from '../common/CardList';
 import { PercentageFigure } from '../common/Figure';
 import { Icon } from '../common/Icon';
@@ -40,7 +40,7 @@ export function DrillResults({ session, earlierSessions }) {
     const sessionTotals = getDrillTotals(drill, session.drillTotals);
     const isComplete = isDrillComplete(drill, drillTotals);
     const incompleteIcon = totals.attempts > 0 ? INCOMPLETE_ICON : NOT_STARTED_ICON;
-    const lines = [`${formatRepProgress(drill, totals)} · ${formatMakeProgress(drill, totals)}`];
+    const lines = [`${formatDrillReps(drill, totals)} · ${formatDrillMakes(drill, totals)}`];
     if (earlierSessions.length > 0 && sessionTotals.attempts > 0) {
       lines.push(`${formatTotals(sessionTotals)} in this session`);
     }

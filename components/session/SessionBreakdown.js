@@ -21,19 +21,14 @@ function createTiles({ attempts, makes, startedAt, endedAt }) {
  * the same assignment that this one resumed.
  */
 export function SessionBreakdown({ session, earlierSessions = [] }) {
-  const sessionCount = earlierSessions.length + 1;
   return (
     <View style={styles.container}>
       <StatTiles tiles={createTiles(session)} />
       <HeatMap zoneTotals={session.zoneTotals} isSingleSession />
-      {session.workout && (
-        <>
-          <SectionLabel
-            title={sessionCount > 1 ? `By drill · total of ${sessionCount} sessions` : 'By drill'}
-          />
-          <DrillResults session={session} earlierSessions={earlierSessions} />
-        </>
+      {earlierSessions.length > 0 && (
+        <SectionLabel title={`Drill totals across ${earlierSessions.length + 1} sessions`} />
       )}
+      {session.workout && <DrillResults session={session} earlierSessions={earlierSessions} />}
       <SectionLabel title="By zone" />
       <ZoneResults zoneTotals={session.zoneTotals} />
     </View>

@@ -27,6 +27,6 @@ export function SummaryHero({ session, teamName, isWorkoutComplete }) {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', paddingTop: SPACING.md },
-  figure: { marginVertical: -SPACING.xs },
+  hero: { alignItems: 'center', paddingTop: SPACING.sm },
+  figure: { marginTop: -SPACING.xs, marginBottom: -SPACING.sm },
 });

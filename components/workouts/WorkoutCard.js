@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACING } from '../../constants/theme';
-import { sumRepTargets } from '../../functions/domain/progress.js';
 import { EMPTY_TOTALS } from '../../functions/domain/totals.js';
-import { describeTotals, formatQuantity } from '../../utils/format';
+import { formatWorkoutSize } from '../../utils/assignments/labels';
+import { describeTotals } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -44,7 +44,7 @@ function WorkoutResults({ lastResult, bestResult }) {
 /** A built-in workout with the player's last and best result. */
 export function WorkoutCard({ workout, lastResult, bestResult, isHistoryLoaded, onOpen, onStart }) {
   const { name, instruction, drills } = workout;
-  const size = `${formatQuantity(drills.length, 'drill')} · ${formatQuantity(sumRepTargets(drills), 'shot')}`;
+  const size = formatWorkoutSize(drills);
 
   return (
     <Card>

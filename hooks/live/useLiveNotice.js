@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { MAX_SESSION_ENTRIES } from '../../functions/domain/limits.js';
@@ -35,14 +36,19 @@ function selectNotice(state) {
   return selectEntryCount(state) >= MAX_SESSION_ENTRIES ? ENTRY_LIMIT_NOTICE : null;
 }
 
-/** notice is the live session's worst current problem, as `{ label, title, message }`, or null. */
+/**
+ * notice is the live session's worst current problem, as `{ label, title, message }`, or null.
+ * openedNotice is the one whose explanation is on screen, or null.
+ */
 export function useLiveNotice() {
   const dispatch = useDispatch();
   const notice = useSelector(selectNotice);
+  const [openedNotice, setOpenedNotice] = useState(null);
 
-  function acknowledgeNotice() {
-    if (notice === CORRUPT_RECORD_NOTICE) dispatch(corruptRecordNoticeDismissed());
+  function closeNotice() {
+    if (openedNotice === CORRUPT_RECORD_NOTICE) dispatch(corruptRecordNoticeDismissed());
+    setOpenedNotice(null);
   }
 
-  return { notice, acknowledgeNotice };
+  return { notice, openedNotice, openNotice: () => setOpenedNotice(notice), closeNotice };
 }

@@ -1,0 +1,13 @@
+import { logShots } from '../steps/liveSession.mjs';
+
+export const scenarios = {
+  async error(app, seeder) {
+    await app.launch(await seeder.createUser());
+    await app.tap('Start Free Session');
+    await logShots(app, 11, ['Make']);
+    // The session clock's next tick throws.
+    await app.setRenderFailing();
+    await app.waitForText('Something went wrong');
+    await app.capture('error');
+  },
+};
