@@ -5,13 +5,14 @@ import { CURSORS_KEY, filterKeys, getKeyId, SESSION_PREFIX, WORKOUT_PREFIX } fro
 /** Stores the device's copy of what the server holds: synced sessions and the download cursors. */
 export function createHistoryStorage({ reader, writer, userId }) {
   const workoutRecordIdsByContent = new Map();
-  // After a failed write, the stored cursors must stay behind the records that are missing.
+  // After a failed write no cursors are stored, so the next launch downloads what is missing.
   let hasFailedWrite = false;
 
   async function trackWrite(write) {
     if (await write) return;
     hasFailedWrite = true;
     workoutRecordIdsByContent.clear();
+    await writer.removeInOrder([[CURSORS_KEY]]);
   }
 
   /** A workout record takes the id of the first session that uses it. */
@@ -71,11 +72,13 @@ export function createHistoryStorage({ reader, writer, userId }) {
     },
 
     /** The cursors go first, so that an interruption leads to a full download. */
-    clearHistory: (keys) =>
-      writer.removeInOrder([
+    clearHistory(keys) {
+      workoutRecordIdsByContent.clear();
+      return writer.removeInOrder([
         [CURSORS_KEY],
         filterKeys(keys, SESSION_PREFIX),
         filterKeys(keys, WORKOUT_PREFIX),
-      ]),
+      ]);
+    },
   };
 }

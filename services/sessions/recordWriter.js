@@ -14,11 +14,11 @@ export function createRecordWriter(userStorage, onStatus) {
       .filter(([, value]) => value !== null)
       .map(([key, value]) => [key, JSON.stringify(value)]);
     const removedKeys = records.filter(([, value]) => value === null).map(([key]) => key);
+    if (removedKeys.length > 0) await userStorage.multiRemove(removedKeys);
     if (pairs.length > 0) {
       await userStorage.multiSet(pairs);
       hasFailure = false;
     }
-    if (removedKeys.length > 0) await userStorage.multiRemove(removedKeys);
   }
 
   async function applyRetriedRecords(records) {

@@ -15,6 +15,11 @@ import { convertDocument } from '../firestoreListeners';
 
 export const DOWNLOAD_PAGE_SIZE = 300;
 
+// A server timestamp is taken before its write commits, so a page can miss a write that is slightly
+// older than its last record. Each download therefore reads the end of the previous one again.
+const MAX_OVERLAP_COUNT = 6;
+const MAX_OVERLAP_SECONDS = 60;
+
 const FEEDS = {
   sessions: {
     timeField: 'updatedAt',
@@ -47,15 +52,28 @@ function isConfirmed(snapshot) {
   return !snapshot.metadata.hasPendingWrites;
 }
 
-/** Resolves to `{ records, cursor, hasMore }` for the page after cursor. Rejects when offline. */
+function findResumeCursor(cursors) {
+  return cursors.findLast(
+    (cursor, index) =>
+      index < cursors.length - MAX_OVERLAP_COUNT ||
+      cursor.seconds < cursors.at(-1).seconds - MAX_OVERLAP_SECONDS,
+  );
+}
+
+/**
+ * Resolves to the page after cursor, as `{ records, hasMore, endCursor, resumeCursor }`. Rejects when
+ * offline. The next page starts at endCursor, and a later download at resumeCursor, if there is one.
+ */
 export async function fetchChanges(context, feedName, cursor) {
   const pageQuery = query(queryChanges(context, feedName, cursor), limit(DOWNLOAD_PAGE_SIZE));
   const page = await getDocsFromServer(pageQuery);
   const snapshots = page.docs.filter(isConfirmed);
+  const cursors = snapshots.map((snapshot) => createCursor(feedName, snapshot));
   return {
     records: snapshots.map(convertDocument),
-    cursor: snapshots.length > 0 ? createCursor(feedName, snapshots.at(-1)) : cursor,
     hasMore: page.size === DOWNLOAD_PAGE_SIZE,
+    endCursor: cursors.at(-1) ?? cursor,
+    resumeCursor: findResumeCursor(cursors),
   };
 }
 

@@ -16,6 +16,14 @@ import {
   QUEUE_PREFIX,
 } from './storageKeys';
 
+function createDraftRecord({ id, teamId, assignmentId, workout, startedAt, earlierDrillTotals }) {
+  return [DRAFT_PREFIX + id, { id, teamId, assignmentId, workout, startedAt, earlierDrillTotals }];
+}
+
+function createEntryRecord({ id }, { index, zoneId, drillId, attempts, makes, mode, loggedAt }) {
+  return [getEntryKey(id, index), { index, zoneId, drillId, attempts, makes, mode, loggedAt }];
+}
+
 function createLiveRecord({ id, selection }) {
   return [LIVE_KEY, { sessionId: id, selection }];
 }
@@ -52,15 +60,22 @@ export function createUnsyncedStorage({ reader, writer }) {
   return {
     readEntries,
 
-    saveDraft({ id, teamId, assignmentId, workout, startedAt, earlierDrillTotals }) {
-      openedSessionIds.add(id);
-      const draft = { id, teamId, assignmentId, workout, startedAt, earlierDrillTotals };
-      writer.writeWithRetry([[DRAFT_PREFIX + id, draft]]);
+    saveDraft(liveSession) {
+      openedSessionIds.add(liveSession.id);
+      writer.writeWithRetry([createDraftRecord(liveSession)]);
     },
 
-    saveEntries(liveSession, entries) {
-      const records = entries.map((entry) => [getEntryKey(liveSession.id, entry.index), entry]);
-      writer.writeWithRetry([...records, createLiveRecord(liveSession)]);
+    saveEntry: (liveSession, entry) =>
+      writer.writeWithRetry([createEntryRecord(liveSession, entry), createLiveRecord(liveSession)]),
+
+    /** The draft follows the entries, so that a partial copy is never recovered as a second session. */
+    saveLiveSession(liveSession, entries) {
+      openedSessionIds.add(liveSession.id);
+      writer.writeWithRetry([
+        ...entries.map((entry) => createEntryRecord(liveSession, entry)),
+        createDraftRecord(liveSession),
+        createLiveRecord(liveSession),
+      ]);
     },
 
     removeEntry(liveSession, index) {

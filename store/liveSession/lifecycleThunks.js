@@ -23,7 +23,7 @@ function copyWorkout(workout) {
   const drills = workout.drills.map(({ id, name, zoneIds, repTarget, makeTarget = null }) => ({
     id,
     name,
-    zoneIds,
+    zoneIds: [...zoneIds],
     repTarget,
     makeTarget,
   }));
@@ -146,8 +146,7 @@ export function replaceLiveSessionId() {
 
     const session = selectLiveSession(getState());
     const entryCount = getEntryCount(session);
-    unsyncedStorage.saveDraft(session);
-    unsyncedStorage.saveEntries(session, getEntries(session));
+    unsyncedStorage.saveLiveSession(session, getEntries(session));
     unsyncedStorage.removeSessions([{ sessionId: oldSession.id, entryCount }]);
     dispatch(enqueueCheckpoint());
   };

@@ -81,7 +81,7 @@ function logEntry(mode, counts) {
     const isDrillCompleted = hasCrossedRepTarget(previousState, getState(), entry);
     if (isDrillCompleted) dispatch(drillCompleted());
 
-    unsyncedStorage.saveEntries(selectLiveSession(getState()), [entry]);
+    unsyncedStorage.saveEntry(selectLiveSession(getState()), entry);
     if (mode === 'set') writeCache(userStorage, SET_ATTEMPTS_CACHE_KEY, entry.attempts);
     if (isCheckpointDue(previousState, getState(), entry)) dispatch(enqueueCheckpoint());
     return { isLogged: true, outcome: getOutcome(getState(), entry, isDrillCompleted) };

@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
 
 function putSessions(state, sessions) {
   // Immer does not traverse a frozen object, which keeps a large history cheap to insert.
@@ -27,6 +27,12 @@ export const sessionsSlice = createSlice({
     sessionsDeleted(state, { payload: sessionIds }) {
       for (const sessionId of sessionIds) delete state.byId[sessionId];
     },
+    syncedSessionsCleared(state) {
+      state.hasDownloaded = false;
+      for (const session of Object.values(original(state.byId))) {
+        if (session.syncState === 'synced') delete state.byId[session.id];
+      }
+    },
     downloadCompleted(state) {
       state.hasDownloaded = true;
     },
@@ -39,5 +45,6 @@ export const {
   sessionsLoadFailed,
   sessionsSaved,
   sessionsDeleted,
+  syncedSessionsCleared,
   downloadCompleted,
 } = sessionsSlice.actions;

@@ -18,9 +18,13 @@ function applyRecords(feedName, records) {
     : applyRemoteDeletions(records.map((tombstone) => tombstone.id));
 }
 
-/** Downloads every page after startCursors. The thunk resolves to the new cursors. */
+/**
+ * Downloads every page after startCursors. The thunk resolves to `{ cursors, endCursors }`: where
+ * the next download starts, and where this one ended.
+ */
 function downloadPages(context, startCursors, signal) {
   return async (dispatch, getState, { historyStorage }) => {
+    const endCursors = { ...startCursors };
     let cursors = startCursors;
     function updateCursors(changes) {
       cursors = { ...cursors, ...changes };
@@ -30,15 +34,16 @@ function downloadPages(context, startCursors, signal) {
     for (const feedName of FEED_NAMES) {
       let hasMore = true;
       while (hasMore && !signal.aborted) {
-        const page = await fetchChanges(context, feedName, cursors[feedName]);
-        if (signal.aborted || page.records.length === 0) break;
+        const page = await fetchChanges(context, feedName, endCursors[feedName]);
+        if (signal.aborted) break;
         await dispatch(applyRecords(feedName, page.records));
-        updateCursors({ [feedName]: page.cursor });
+        if (page.resumeCursor) updateCursors({ [feedName]: page.resumeCursor });
+        endCursors[feedName] = page.endCursor;
         hasMore = page.hasMore;
       }
     }
     if (!cursors.hasDownloaded) updateCursors({ hasDownloaded: true });
-    return cursors;
+    return { cursors, endCursors };
   };
 }
 
@@ -81,16 +86,13 @@ export function startDownloader(signal) {
 
     async function downloadChanges() {
       const startCursors = cursors ?? (await historyStorage.readCursors()) ?? INITIAL_CURSORS;
-      cursors = await dispatch(downloadPages(context, startCursors, signal));
+      const download = await dispatch(downloadPages(context, startCursors, signal));
       if (signal.aborted) return;
 
+      cursors = download.cursors;
       failureCount = 0;
       dispatch(downloadCompleted());
-      // Concurrent writes can commit out of timestamp order, so the listeners overlap the download,
-      // unless that would read the whole history twice.
-      if (unsubscribeFunctions.length === 0) {
-        startListeners(startCursors.hasDownloaded ? startCursors : cursors);
-      }
+      if (unsubscribeFunctions.length === 0) startListeners(download.endCursors);
     }
 
     function canDownload() {

@@ -5,6 +5,7 @@ import {
 import { selectIsOnline } from '../deviceSlice';
 import { restoreLiveSession } from '../liveSession/lifecycleThunks';
 import { selectSessionsStatus } from '../sessions/sessionSelectors';
+import { syncedSessionsCleared } from '../sessions/sessionsSlice';
 import { loadSessions } from '../sessions/sessionThunks';
 import { startDownloader } from './startDownloader';
 import { startUploader } from './startUploader';
@@ -85,6 +86,7 @@ export function stopSyncAndClearSyncedSessions() {
     dispatch(stopSync());
     await waitForWrites();
     await historyStorage.clearHistory(await userStorage.getAllKeys());
+    dispatch(syncedSessionsCleared());
   };
 }
 

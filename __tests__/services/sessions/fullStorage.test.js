@@ -61,6 +61,14 @@ test('does not store a failed entry that was undone', async () => {
   expect(store.select(selectLiveTotals)).toEqual({ attempts: 2, makes: 1 });
 });
 
+test('removes an undone entry although nothing can be stored', async () => {
+  store.dispatch(undoLastEntry());
+
+  store = await launchLocalStore(store);
+
+  expect(store.select(selectLiveTotals)).toEqual({ attempts: 0, makes: 0 });
+});
+
 test('recovers a session from its stored entries when Finish could not be stored', async () => {
   const id = store.dispatch(finishLiveSession());
 

@@ -12,6 +12,11 @@ export function getUnsyncedKeys(storage) {
   return [...storage.items.keys()].filter((key) => UNSYNCED_KEY_PATTERN.test(key));
 }
 
+/** Returns the id of userId's live session. */
+export function getStoredSessionId(storage, userId) {
+  return JSON.parse(storage.items.get(getStorageKey(userId, 'live'))).sessionId;
+}
+
 export function corruptRecord({ storage, userId }, key, text = CORRUPT_TEXT) {
   const storageKey = getStorageKey(userId, key);
   if (!storage.items.has(storageKey)) throw new Error(`storage has no key "${storageKey}"`);

@@ -11,6 +11,8 @@ import { testTeardown } from '../teardown';
 import { waitUntil } from '../waitUntil';
 import { waitForStorage } from './localStore';
 
+const RECONNECT_INTERVAL_MS = 5000;
+
 /** A device that runs the real store and its background work, without screens. Not launched yet. */
 export function createSyncDevice(account, options) {
   const device = createDevice(account, options);
@@ -43,17 +45,23 @@ export function createSyncDevice(account, options) {
       await device.launch();
     },
 
-    waitForUploads: () => waitUntil(() => expect(device.select(selectQueue)).toEqual([])),
-
     /**
-     * Polls check(sessions) as waitUntil does. Each poll returns to the foreground, which downloads,
-     * because the emulator can drop a listener's update.
+     * Polls check as waitUntil does, and reports a reconnect whenever it stalls. The emulator can
+     * corrupt a stream that it writes to twice at once, and the SDK then backs off for 60 s.
      */
+    async waitWithReconnects(check) {
+      const intervalId = setInterval(() => {
+        device.network.setConnected(false);
+        device.network.setConnected(true);
+      }, RECONNECT_INTERVAL_MS);
+      await waitUntil(check).finally(() => clearInterval(intervalId));
+    },
+
+    waitForUploads: () => device.waitWithReconnects(() => device.select(selectQueue).length === 0),
+
+    /** Polls check(sessions). */
     waitForSessions: (check) =>
-      waitUntil(() => {
-        device.appState.setState('active');
-        return check(device.select(selectAllSessions));
-      }),
+      device.waitWithReconnects(() => check(device.select(selectAllSessions))),
   });
 }
 
