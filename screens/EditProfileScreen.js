@@ -14,7 +14,7 @@ export function EditProfileScreen({ navigation }) {
   const showToast = useToast();
   const { profile } = useProfile();
   const form = useProfileForm(profile, handleSaved);
-  const guard = useDiscardGuard(form.isDirty);
+  const guard = useDiscardGuard(form.isDirty && !form.isPending);
 
   function handleSaved() {
     showToast('Profile saved');

@@ -6,25 +6,26 @@ import { ListRow } from '../components/common/ListRow';
 import { Screen } from '../components/layout/Screen';
 import { ScreenTitle } from '../components/layout/ScreenTitle';
 import { SectionLabel } from '../components/layout/SectionHeader';
+import { ConfirmDialog } from '../components/overlay/ConfirmDialog';
 import { AccountActionList } from '../components/settings/AccountActionList';
-import { LeaveTeamDialog } from '../components/settings/LeaveTeamDialog';
 import { MembershipList } from '../components/settings/MembershipList';
 import { PreferenceList } from '../components/settings/PreferenceList';
 import { useAccountDeletion } from '../hooks/account/useAccountDeletion';
 import { usePreferences } from '../hooks/account/usePreferences';
 import { useSignOut } from '../hooks/account/useSignOut';
 import { useSessionExport } from '../hooks/export/useSessionExport';
-import { useLeaveTeam } from '../hooks/teams/useLeaveTeam';
+import { useConfirmedRequest } from '../hooks/useConfirmedRequest';
 import { useMemberships } from '../hooks/useMemberships';
 import { useProfile } from '../hooks/useProfile';
 import { ROUTES } from '../navigation/routes';
+import { createLeaveTeamConfirmation } from '../utils/teams/confirmations';
 
 export function SettingsScreen({ navigation }) {
   const { profile } = useProfile();
   const { memberships, status, retry } = useMemberships();
   const preferences = usePreferences();
   const sessionExport = useSessionExport();
-  const leaving = useLeaveTeam();
+  const leaveRequest = useConfirmedRequest();
   const signOut = useSignOut();
   const deletion = useAccountDeletion();
   const coachedTeamNames = memberships
@@ -54,7 +55,9 @@ export function SettingsScreen({ navigation }) {
         status={status}
         onRetry={retry}
         onJoin={() => navigation.navigate(ROUTES.joinTeam)}
-        onLeave={leaving.openDialog}
+        onLeave={(membership) =>
+          leaveRequest.askConfirmation(createLeaveTeamConfirmation(membership))
+        }
         onManage={(teamId) => navigation.navigate(ROUTES.teamDashboard, { teamId })}
       />
 
@@ -67,7 +70,7 @@ export function SettingsScreen({ navigation }) {
         onDelete={deletion.openDialog}
       />
 
-      {leaving.dialogProps && <LeaveTeamDialog {...leaving.dialogProps} />}
+      {leaveRequest.dialogProps && <ConfirmDialog {...leaveRequest.dialogProps} />}
       {signOut.dialogProps && <SignOutDialog {...signOut.dialogProps} />}
       {deletion.dialogProps && (
         <DeleteAccountDialog coachedTeamNames={coachedTeamNames} {...deletion.dialogProps} />

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useToast } from '../../contexts/ToastContext';
 import { signOutUser } from '../../store/account/accountThunks';
-import { selectQueue } from '../../store/sync/syncSlice';
+import { selectHasWriteFailure, selectQueue } from '../../store/sync/syncSlice';
 
 /** Sign-out and its confirmation. dialogProps is for SignOutDialog, and is null while it is closed. */
 export function useSignOut() {
@@ -14,6 +14,7 @@ export function useSignOut() {
   const unsyncedSessionCount = useSelector((state) =>
     isConfirming ? selectQueue(state).length : 0,
   );
+  const isStorageFull = useSelector(selectHasWriteFailure);
 
   function signOut() {
     setIsConfirming(false);
@@ -24,7 +25,12 @@ export function useSignOut() {
     signOut,
     openDialog: () => setIsConfirming(true),
     dialogProps: isConfirming
-      ? { unsyncedSessionCount, onConfirm: signOut, onCancel: () => setIsConfirming(false) }
+      ? {
+          unsyncedSessionCount,
+          isStorageFull,
+          onConfirm: signOut,
+          onCancel: () => setIsConfirming(false),
+        }
       : null,
   };
 }

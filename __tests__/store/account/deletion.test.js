@@ -2,6 +2,7 @@ import { revokeProviderAccess } from '../../../services/authService';
 import { completePendingDeletion } from '../../../services/pendingDeletionStorage';
 import { selectAccountStatus } from '../../../store/account/accountSlice';
 import { deleteAccount, postponeDeletion } from '../../../store/account/accountThunks';
+import { stopSync } from '../../../store/sync/syncThunks';
 import { launchDeviceWithProfile, listUserKeys } from '../../support/accountDevice';
 import { hasAuthUser } from '../../support/admin';
 import { dropNextRequest, dropNextResponse } from '../../support/callableFaults';
@@ -15,7 +16,7 @@ beforeEach(async () => {
 });
 
 test('removes live and unsynced sessions from the device too', async () => {
-  await device.setFirestoreReachable(false);
+  device.dispatch(stopSync());
   saveFreeSession(device);
   startFreeSession(device, [true]);
 

@@ -1,3 +1,5 @@
+import { logShots } from '../steps/liveSession.mjs';
+
 async function openSettings(app, account) {
   await app.launch(account);
   await app.tap('Settings');
@@ -29,6 +31,20 @@ export const scenarios = {
     await app.waitForTextToDisappear("You're offline");
     await app.tap('Share free sessions');
     await app.capture('sharing-pending', { scrollTo: 'Share free sessions' });
+  },
+
+  async unsynced(app, seeder) {
+    await app.launch(await seeder.createUser());
+    await app.tap('Start Free Session');
+    await app.goOffline();
+    await logShots(app, 11, ['Make']);
+    await app.tap('Finish');
+    await app.tap('Done');
+    await app.tap('Settings');
+    await app.capture('empty');
+
+    await app.tap('Sign out');
+    await app.capture('sign-out-unsynced');
   },
 
   async longest(app) {
