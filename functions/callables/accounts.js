@@ -5,6 +5,7 @@ import { deleteMatchingDocuments, processPages } from '../services/pagination.js
 import {
   getDeletedAccountReference,
   getFailedLookupsReference,
+  getMembershipLockReference,
   getUserReference,
   queryByUser,
 } from '../services/references.js';
@@ -47,7 +48,14 @@ export async function deleteAccount({ firestore, auth, userId, now }) {
 
   await deleteMatchingDocuments(queryByUser(firestore, 'sessions', userId), deleteShots);
   await deleteMatchingDocuments(queryByUser(firestore, 'sessionOwners', userId));
-  await getFailedLookupsReference(firestore, userId).delete();
-  await firestore.recursiveDelete(getUserReference(firestore, userId));
+
+  const userReference = getUserReference(firestore, userId);
+  await deleteMatchingDocuments(userReference.collection('deletedSessions'));
+  await firestore
+    .batch()
+    .delete(getFailedLookupsReference(firestore, userId))
+    .delete(getMembershipLockReference(firestore, userId))
+    .delete(userReference)
+    .commit();
   await deleteAuthUser(auth, userId);
 }

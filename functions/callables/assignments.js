@@ -6,20 +6,22 @@ import {
 } from '../domain/requestSchemas.js';
 import { runCallerTransaction } from '../services/accounts.js';
 import { deriveId } from '../services/ids.js';
+import { writeLock } from '../services/locks.js';
 import { isFullPage, processPages, selectPage } from '../services/pagination.js';
 import { writeProgress } from '../services/progress.js';
 import {
   getAssignmentReference,
   getEventsReference,
   getProgressReference,
+  getTeamReference,
   getWorkoutReference,
   queryActivePlayers,
 } from '../services/references.js';
 import { createRefusal, parseRequest } from '../services/refusals.js';
 import { assertTeamExists, findCoachedTeam } from '../services/teams.js';
 
-async function resolveAssigneeIds({ firestore, transaction }, teamId, requestedIds) {
-  const players = await transaction.get(queryActivePlayers(firestore, teamId).select('userId'));
+async function resolveAssigneeIds({ firestore }, teamId, requestedIds) {
+  const players = await queryActivePlayers(firestore, teamId).select('userId').get();
   const playerIds = players.docs.map((player) => player.get('userId'));
   if (requestedIds === null) return playerIds;
 
@@ -62,6 +64,7 @@ export async function createAssignment(context, request) {
       dueDate,
       createdAt,
     };
+    writeLock(scope, getTeamReference(firestore, teamId));
     transaction.create(storedAssignment.ref, fields);
     if (!storedWorkout.exists) {
       transaction.create(storedWorkout.ref, { teamId, name, drills, createdBy: userId, createdAt });
@@ -84,15 +87,14 @@ async function deleteAssignmentPage(scope, assignmentId) {
   assertTeamExists(await findCoachedTeam(scope, teamId), teamId);
 
   const teamEvents = getEventsReference(firestore, teamId);
-  const assignments = firestore.collection('assignments');
-  const [events, workoutAssignments] = await Promise.all([
-    transaction.get(selectPage(teamEvents.where('payload.assignmentId', '==', assignmentId))),
-    transaction.get(assignments.where('workoutId', '==', workoutId).select().limit(2)),
-  ]);
-
+  const eventsQuery = teamEvents.where('payload.assignmentId', '==', assignmentId);
+  const events = await transaction.get(selectPage(eventsQuery));
   events.forEach((event) => transaction.delete(event.ref));
   if (isFullPage(events)) return true;
 
+  const workoutQuery = firestore.collection('assignments').where('workoutId', '==', workoutId);
+  const workoutAssignments = await workoutQuery.select().limit(2).get();
+  writeLock(scope, getTeamReference(firestore, teamId));
   for (const assigneeId of assigneeIds) {
     transaction.delete(getProgressReference(firestore, assignmentId, assigneeId));
   }

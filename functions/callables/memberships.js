@@ -10,6 +10,7 @@ import { readCallerProfile, runCallerTransaction } from '../services/accounts.js
 import { readEnrollments, writeEnrollment } from '../services/enrollment.js';
 import { writeEvent } from '../services/events.js';
 import { runCodeTransaction } from '../services/joinCodes.js';
+import { writeLock } from '../services/locks.js';
 import {
   addTeamToCoachLink,
   assertBelowMembershipLimit,
@@ -17,7 +18,11 @@ import {
   writeMembership,
 } from '../services/memberships.js';
 import { processPages } from '../services/pagination.js';
-import { getMembershipReference, queryActivePlayers } from '../services/references.js';
+import {
+  getMembershipReference,
+  getTeamReference,
+  queryActivePlayers,
+} from '../services/references.js';
 import { createRefusal, parseRequest } from '../services/refusals.js';
 import { assertTeamExists, findCoachedTeam } from '../services/teams.js';
 
@@ -33,8 +38,8 @@ async function assertCallerCanJoin({ firestore, transaction, userId }, team) {
   }
 }
 
-async function assertBelowPlayerLimit({ firestore, transaction }, teamId) {
-  const aggregate = await transaction.get(queryActivePlayers(firestore, teamId).count());
+async function assertBelowPlayerLimit({ firestore }, teamId) {
+  const aggregate = await queryActivePlayers(firestore, teamId).count().get();
   const { count } = aggregate.data();
   if (count >= MAX_TEAM_PLAYERS) {
     throw createRefusal('team-full', `The team has ${count} active players`);
@@ -57,6 +62,7 @@ export async function joinTeam(context, request) {
     await assertBelowMembershipLimit(scope);
     await assertBelowPlayerLimit(scope, team.id);
 
+    writeLock(scope, getTeamReference(scope.firestore, team.id));
     writeMembership(scope, { team, role: 'player', profile });
     addTeamToCoachLink(scope, team);
     writeEvent(scope, { teamId: team.id, userId, type: 'joined', subjectId: team.id }, {});

@@ -1,6 +1,9 @@
 import { getDeletedAccountReference, getUserReference } from './references.js';
 import { createRefusal } from './refusals.js';
 
+// A whole team can join within seconds, and each join locks the team. The default is 5 attempts.
+const TRANSACTION_OPTIONS = { maxAttempts: 8 };
+
 export async function isAccountDeleted({ firestore, transaction }, userId) {
   const marker = await transaction.get(getDeletedAccountReference(firestore, userId));
   return marker.exists;
@@ -17,7 +20,7 @@ export function runCallerTransaction(context, operation) {
       throw createRefusal('account-deleted', `The account of userId ${context.userId} is deleted`);
     }
     return operation(scope);
-  });
+  }, TRANSACTION_OPTIONS);
 }
 
 export async function readCallerProfile({ firestore, transaction, userId }) {

@@ -1,27 +1,21 @@
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
 import { getEarliestEnrollmentTime, getUtcDate } from '../domain/assignments.js';
+import { readDocuments } from './locks.js';
 import { writeProgress } from './progress.js';
 import { getAssignmentReference, queryByTeam } from './references.js';
 import { queryTeamSessions, readSessions } from './sessions.js';
 
-async function readOpenAssignments({ firestore, transaction, now }, teamId) {
-  const teamAssignments = queryByTeam(firestore, 'assignments', teamId);
+async function findOpenAssignmentIds({ firestore, now }, teamId) {
+  const assignments = queryByTeam(firestore, 'assignments', teamId).select('includesAllPlayers');
   const earliestCreatedAt = Timestamp.fromMillis(getEarliestEnrollmentTime(now));
   const [dated, undated] = await Promise.all([
-    transaction.get(teamAssignments.where('dueDate', '>=', getUtcDate(now))),
-    transaction.get(
-      teamAssignments.where('dueDate', '==', null).where('createdAt', '>=', earliestCreatedAt),
-    ),
+    assignments.where('dueDate', '>=', getUtcDate(now)).get(),
+    assignments.where('dueDate', '==', null).where('createdAt', '>=', earliestCreatedAt).get(),
   ]);
-  return [...dated.docs, ...undated.docs].filter((snapshot) => snapshot.get('includesAllPlayers'));
-}
-
-async function readAssignments({ firestore, transaction }, teamId, assignmentIds) {
-  if (assignmentIds.length === 0) return [];
-  const references = assignmentIds.map((id) => getAssignmentReference(firestore, id));
-  const snapshots = await transaction.getAll(...references);
-  return snapshots.filter((snapshot) => snapshot.get('teamId') === teamId);
+  return [...dated.docs, ...undated.docs]
+    .filter((assignment) => assignment.get('includesAllPlayers'))
+    .map((assignment) => assignment.id);
 }
 
 function groupSessionsByAssignmentId(sessions) {
@@ -40,16 +34,17 @@ function groupSessionsByAssignmentId(sessions) {
 export async function readEnrollments(scope, teamId) {
   const sessionsQuery = queryTeamSessions(scope.firestore, teamId, scope.userId);
   const sessionGroups = groupSessionsByAssignmentId(await readSessions(scope, sessionsQuery));
-  const snapshotLists = await Promise.all([
-    readOpenAssignments(scope, teamId),
-    readAssignments(scope, teamId, [...sessionGroups.keys()]),
-  ]);
+  const openAssignmentIds = await findOpenAssignmentIds(scope, teamId);
+  const assignmentIds = new Set([...openAssignmentIds, ...sessionGroups.keys()]);
 
-  const snapshotsById = new Map(snapshotLists.flat().map((snapshot) => [snapshot.id, snapshot]));
-  return [...snapshotsById].map(([id, snapshot]) => ({
-    assignment: { id, ...snapshot.data() },
-    sessions: sessionGroups.get(id) ?? [],
-  }));
+  const references = [...assignmentIds].map((id) => getAssignmentReference(scope.firestore, id));
+  const snapshots = await readDocuments(scope, references);
+  return snapshots
+    .filter((snapshot) => snapshot.get('teamId') === teamId)
+    .map((snapshot) => ({
+      assignment: { id: snapshot.id, ...snapshot.data() },
+      sessions: sessionGroups.get(snapshot.id) ?? [],
+    }));
 }
 
 export function writeEnrollment(scope, { assignment, sessions }) {

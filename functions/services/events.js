@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { Timestamp } from 'firebase-admin/firestore';
 
+import { readDocuments } from './locks.js';
 import { getEventsReference } from './references.js';
 
 // One upload can create three events. Each type's index is added to createdAt, in milliseconds,
@@ -19,9 +20,11 @@ export function writeEvent({ firestore, transaction, now }, key, payload) {
   transaction.set(getEventReference(firestore, key), { teamId, userId, type, payload, createdAt });
 }
 
-/** Reads the event for key, existing or not, in the form that reconcileEvent takes. */
-export async function readEvent({ firestore, transaction }, key) {
-  return { key, snapshot: await transaction.get(getEventReference(firestore, key)) };
+/** Reads the event for each of keys, existing or not, in the form that reconcileEvent takes. */
+export async function readEvents(scope, keys) {
+  const references = keys.map((key) => getEventReference(scope.firestore, key));
+  const snapshots = await readDocuments(scope, references);
+  return keys.map((key, index) => ({ key, snapshot: snapshots[index] }));
 }
 
 /** Makes the event hold payload, or deletes it if payload is null. An existing event keeps createdAt. */

@@ -1,10 +1,12 @@
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
 import { MAX_USER_MEMBERSHIPS } from '../domain/limits.js';
+import { readDocuments, writeLock } from './locks.js';
 import { isFullPage, selectPage } from './pagination.js';
 import {
   getCoachLinkReference,
   getEventsReference,
+  getMembershipLockReference,
   getMembershipReference,
   getProgressReference,
   getTeamReference,
@@ -13,15 +15,26 @@ import {
 } from './references.js';
 import { createRefusal } from './refusals.js';
 
+/** Reads and locks the memberships that match query, without any that has ended in the meantime. */
+export async function readActiveMemberships(scope, query) {
+  const { docs } = await query.select().get();
+  const references = docs.map(({ ref }) => ref);
+  const memberships = await readDocuments(scope, references);
+  return memberships.filter((membership) => membership.get('status') === 'active');
+}
+
 export async function assertBelowMembershipLimit({ firestore, transaction, userId }) {
-  const aggregate = await transaction.get(queryActiveMemberships(firestore, userId).count());
+  await transaction.get(getMembershipLockReference(firestore, userId));
+  const aggregate = await queryActiveMemberships(firestore, userId).count().get();
   const { count } = aggregate.data();
   if (count >= MAX_USER_MEMBERSHIPS) {
     throw createRefusal('too-many-teams', `userId ${userId} has ${count} active memberships`);
   }
 }
 
-export function writeMembership({ firestore, transaction, userId, now }, { team, role, profile }) {
+export function writeMembership(scope, { team, role, profile }) {
+  const { firestore, transaction, userId, now } = scope;
+  writeLock(scope, getMembershipLockReference(firestore, userId));
   transaction.set(getMembershipReference(firestore, team.id, userId), {
     teamId: team.id,
     userId,
@@ -69,11 +82,11 @@ export async function removePlayerPage(scope, { teamId, playerId, removedAt }) {
   const eventsQuery = getEventsReference(firestore, teamId).where('userId', '==', playerId);
   const teamAssignments = queryByTeam(firestore, 'assignments', teamId);
   const assignmentsQuery = teamAssignments.where('assigneeIds', 'array-contains', playerId);
-  const [events, assignments, coachLink] = await Promise.all([
-    transaction.get(selectPage(eventsQuery)),
-    transaction.get(selectPage(assignmentsQuery)),
-    transaction.get(getCoachLinkReference(firestore, playerId, team.get('coachId'))),
-  ]);
+  const events = await transaction.get(selectPage(eventsQuery));
+  const assignments = await transaction.get(selectPage(assignmentsQuery));
+  const coachLink = await transaction.get(
+    getCoachLinkReference(firestore, playerId, team.get('coachId')),
+  );
 
   events.forEach((event) => transaction.delete(event.ref));
   assignments.forEach((assignment) => {
@@ -82,6 +95,7 @@ export async function removePlayerPage(scope, { teamId, playerId, removedAt }) {
   });
   if (isFullPage(events) || isFullPage(assignments)) return true;
 
+  writeLock(scope, team.ref);
   removeTeamFromCoachLink(scope, coachLink, teamId);
   transaction.update(membership.ref, {
     status: 'removed',

@@ -38,6 +38,10 @@ export function getMembershipReference(firestore, teamId, userId) {
   return firestore.doc(`memberships/${teamId}_${userId}`);
 }
 
+export function getMembershipLockReference(firestore, userId) {
+  return firestore.doc(`membershipLocks/${userId}`);
+}
+
 export function getWorkoutReference(firestore, workoutId) {
   return firestore.doc(`workouts/${workoutId}`);
 }

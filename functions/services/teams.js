@@ -1,3 +1,4 @@
+import { readDocuments } from './locks.js';
 import { removeTeamFromCoachLink } from './memberships.js';
 import { deleteMatchingDocuments } from './pagination.js';
 import {
@@ -33,10 +34,11 @@ async function closeTeam(scope, teamId) {
   const team = await transaction.get(getTeamReference(firestore, teamId));
   if (!team.exists || team.get('isDeleting')) return;
 
-  const players = await transaction.get(queryActivePlayers(firestore, teamId));
-  const coachLinks = await Promise.all(
+  const players = await queryActivePlayers(firestore, teamId).get();
+  const coachLinks = await readDocuments(
+    scope,
     players.docs.map((player) =>
-      transaction.get(getCoachLinkReference(firestore, player.get('userId'), team.get('coachId'))),
+      getCoachLinkReference(firestore, player.get('userId'), team.get('coachId')),
     ),
   );
 

@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { idSchema } from '../domain/schemas.js';
 import { sumTotals } from '../domain/totals.js';
 import { isAccountDeleted } from '../services/accounts.js';
-import { readEvent, reconcileEvent } from '../services/events.js';
+import { readEvents, reconcileEvent } from '../services/events.js';
+import { readActiveMemberships } from '../services/memberships.js';
 import { writeProgress } from '../services/progress.js';
 import {
   getAssignmentReference,
@@ -36,16 +37,17 @@ function createCompletedPayload({ completingSession, drillTotals }, workoutField
 
 async function reconcileFreeSession(scope, { sessionId, userId }, session) {
   const { firestore, transaction } = scope;
-  const memberships = await transaction.get(
+  const memberships = await readActiveMemberships(
+    scope,
     queryActiveMemberships(firestore, userId).where('role', '==', 'player'),
   );
-  if (memberships.empty) return;
+  if (memberships.length === 0) return;
 
   // The membership's copy of shareFreeSessions can lag behind the profile.
   const profile = await transaction.get(getUserReference(firestore, userId));
   const key = { userId, type: 'sessionSaved', subjectId: sessionId };
-  const teamIds = memberships.docs.map((membership) => membership.get('teamId'));
-  const events = await Promise.all(teamIds.map((teamId) => readEvent(scope, { ...key, teamId })));
+  const keys = memberships.map((membership) => ({ ...key, teamId: membership.get('teamId') }));
+  const events = await readEvents(scope, keys);
 
   const payload = profile.get('shareFreeSessions') ? createSavedPayload(session) : null;
   events.forEach((event) => reconcileEvent(scope, event, payload));
@@ -71,11 +73,14 @@ async function reconcileAssignedSession(scope, link, session) {
 
   const { sessionId, userId, teamId, assignmentId } = link;
   const teamSessions = queryTeamSessions(scope.firestore, teamId, userId);
-  const [sessions, startedEvent, completedEvent, savedEvent] = await Promise.all([
-    readSessions(scope, teamSessions.where('assignmentId', '==', assignmentId)),
-    readEvent(scope, { teamId, userId, type: 'started', subjectId: assignmentId }),
-    readEvent(scope, { teamId, userId, type: 'completed', subjectId: assignmentId }),
-    readEvent(scope, { teamId, userId, type: 'sessionSaved', subjectId: sessionId }),
+  const sessions = await readSessions(
+    scope,
+    teamSessions.where('assignmentId', '==', assignmentId),
+  );
+  const [startedEvent, completedEvent, savedEvent] = await readEvents(scope, [
+    { teamId, userId, type: 'started', subjectId: assignmentId },
+    { teamId, userId, type: 'completed', subjectId: assignmentId },
+    { teamId, userId, type: 'sessionSaved', subjectId: sessionId },
   ]);
 
   const progress = writeProgress(scope, { assignment, userId, sessions });

@@ -1,4 +1,5 @@
 import { isAccountDeleted } from '../services/accounts.js';
+import { readActiveMemberships } from '../services/memberships.js';
 import {
   getEventsReference,
   getUserReference,
@@ -12,11 +13,16 @@ async function copyProfileToMemberships(scope, userId) {
   if (!profile.exists || (await isAccountDeleted(scope, userId))) return [];
 
   const { displayName, shareFreeSessions } = profile.data();
-  const memberships = await transaction.get(queryActiveMemberships(firestore, userId));
-  memberships.forEach(({ ref }) => transaction.update(ref, { displayName, shareFreeSessions }));
+  const memberships = await readActiveMemberships(scope, queryActiveMemberships(firestore, userId));
+  for (const membership of memberships) {
+    const isCurrent =
+      membership.get('displayName') === displayName &&
+      membership.get('shareFreeSessions') === shareFreeSessions;
+    if (!isCurrent) transaction.update(membership.ref, { displayName, shareFreeSessions });
+  }
 
   if (shareFreeSessions) return [];
-  return memberships.docs
+  return memberships
     .filter((membership) => membership.get('role') === 'player')
     .map((membership) => membership.get('teamId'));
 }
@@ -29,9 +35,11 @@ async function deleteFreeSessionEvents(firestore, teamId, userId) {
     .get();
   // Firestore cannot query for a missing field.
   const freeEvents = events.docs.filter((event) => !event.get('payload.assignmentId'));
+  if (freeEvents.length === 0) return;
 
-  const writer = firestore.bulkWriter();
-  await Promise.all([...freeEvents.map((event) => writer.delete(event.ref)), writer.close()]);
+  const batch = firestore.batch();
+  freeEvents.forEach((event) => batch.delete(event.ref));
+  await batch.commit();
 }
 
 /** Applies userId's current profile to their teams. It is safe to repeat, in any order. */
