@@ -36,7 +36,7 @@ async function expectQueuedSessionToUpload(device) {
 }
 
 test('the rules accept any checkpoint, session and shots that the app produces', async () => {
-  const device = await launchSyncDevice(await createAccount());
+  const device = await launchSyncDevice(await createAccount({ hasProfile: false }));
 
   const property = fc.asyncProperty(
     startOptionsArbitrary,

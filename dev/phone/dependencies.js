@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { getReactNativePersistence } from 'firebase/auth';
 
+import { createAuthStorage } from '../../services/authStorage';
 import { createPhoneDependencies } from '../../config/phoneDependencies';
 import { createEmulatorFirebase } from '../emulatorFirebase';
 import { devSignInProvider } from '../signIn/devSignInProvider';
@@ -11,7 +12,7 @@ export const dependencies = {
   firebase: createEmulatorFirebase({
     // The emulators run on the computer that served the bundle.
     host: new URL(`http://${Constants.expoConfig.hostUri}`).hostname,
-    persistence: getReactNativePersistence(AsyncStorage),
+    persistence: getReactNativePersistence(createAuthStorage(AsyncStorage)),
   }),
   signInProvider: devSignInProvider,
 };

@@ -40,7 +40,7 @@ function getUserKeys() {
 }
 
 beforeEach(async () => {
-  account = await createAccount();
+  account = await createAccount({ hasProfile: false });
 });
 
 describe("when Firebase Auth does not report the store's user", () => {
@@ -60,7 +60,7 @@ describe("when Firebase Auth does not report the store's user", () => {
   });
 
   test("a pending write is sent only with its own user's credentials", async () => {
-    const otherAccount = await createAccount();
+    const otherAccount = await createAccount({ hasProfile: false });
     await device.setFirestoreReachable(false);
     const sessionId = saveFreeSession(device);
     await waitForStorage();

@@ -47,7 +47,7 @@ async function fetchNextDownload(device, feedName) {
 }
 
 beforeEach(async () => {
-  account = await createAccount();
+  account = await createAccount({ hasProfile: false });
 });
 
 test('a new device downloads the history and keeps it for an offline launch', async () => {

@@ -100,7 +100,7 @@ test('a kill between any two storage writes of a discard leaves all entries or n
 });
 
 test('a kill after the server commit, before "synced" is stored, duplicates nothing', async () => {
-  const account = await createAccount();
+  const account = await createAccount({ hasProfile: false });
   const device = await launchSyncDevice(account);
   const sessionId = startFreeSession(device, RESULTS);
   // Finish itself changes two keys: the queue item and the live record.
@@ -120,7 +120,7 @@ describe('an upload that stops between two batches of shots', () => {
   let sessionId;
 
   beforeEach(async () => {
-    account = await createAccount();
+    account = await createAccount({ hasProfile: false });
     proxy = await startEmulatorProxy();
     device = await launchSyncDevice(account, proxy.hosts);
     // A batch of 200 shots is about 50 KB.

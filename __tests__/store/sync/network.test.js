@@ -23,7 +23,7 @@ let account;
 let proxy;
 
 beforeEach(async () => {
-  account = await createAccount();
+  account = await createAccount({ hasProfile: false });
   proxy = await startEmulatorProxy();
 });
 

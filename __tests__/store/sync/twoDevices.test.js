@@ -33,7 +33,7 @@ async function dispatchAndUpload(device, action) {
 }
 
 beforeEach(async () => {
-  account = await createAccount();
+  account = await createAccount({ hasProfile: false });
   [firstDevice, secondDevice] = await Promise.all([
     launchSyncDevice(account),
     launchSyncDevice(account),

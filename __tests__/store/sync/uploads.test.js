@@ -18,7 +18,7 @@ let account;
 let device;
 
 beforeEach(async () => {
-  account = await createAccount();
+  account = await createAccount({ hasProfile: false });
   device = await launchSyncDevice(account);
 });
 
@@ -73,6 +73,19 @@ test('a session uploaded from full storage is downloaded whole at the next launc
 
   await device.waitForSessions((sessions) => expect(sessions).toMatchObject([{ id, ...TOTALS }]));
   await expectServerSessions(account, { [id]: TOTALS });
+});
+
+test('a launch on full storage stays signed in and uploads', async () => {
+  await device.goOffline();
+  const sessionId = saveFreeSession(device);
+  await device.kill();
+  await device.goOnline();
+  fillStorage(device.storage);
+
+  await device.launch();
+
+  await device.waitForUploads();
+  await expectServerSessions(account, { [sessionId]: TOTALS });
 });
 
 describe('a rejected upload', () => {
