@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 
 import { PercentageFigure } from '../components/common/Figure';
 import { Banner } from '../components/feedback/Banner';
@@ -9,6 +9,7 @@ import { HistoryFallback } from '../components/history/HistoryFallback';
 import { Screen } from '../components/layout/Screen';
 import { ScreenTitle } from '../components/layout/ScreenTitle';
 import { ComparableHeatMap } from '../components/stats/ComparableHeatMap';
+import { EmptyFilterState } from '../components/stats/EmptyFilterState';
 import { ShootingSplits } from '../components/stats/ShootingSplits';
 import { StatsFilterBar } from '../components/stats/StatsFilterBar';
 import { WeakSpotCard } from '../components/stats/WeakSpotCard';
@@ -23,36 +24,13 @@ import { ROUTES } from '../navigation/routes';
 import { describeTotals } from '../utils/format';
 import { createWeakSpotWorkout } from '../utils/stats/weakSpot';
 
-function EmptyFilterState({ filter, onStartSession, onOpenAssignments }) {
-  if (filter.teamId !== null) {
-    return (
-      <EmptyState
-        icon="clipboard-text-outline"
-        color={COLORS.assigned}
-        title="No assigned shots yet"
-        message="Shots from this team's workouts will show here."
-        actionLabel="See assignments"
-        onAction={onOpenAssignments}
-      />
-    );
-  }
-  return (
-    <EmptyState
-      icon="calendar-blank-outline"
-      title={`No shots in the ${filter.description.toLowerCase()}`}
-      message="Pick a longer period, or get some shots up."
-      actionLabel="Start Free Session"
-      onAction={onStartSession}
-    />
-  );
-}
-
 export function CourtStatsScreen({ navigation }) {
   const { filter, setFilter, teams } = useStatsFilter();
   const { totals, zoneTotals, weeks, hasFinishedSessions } = useFilteredStats(filter);
   const { status, retry } = useHistoryStatus();
   const partialHistoryNotice = usePartialHistoryNotice();
   const startSession = useStartSession();
+  const [isComparedWithPros, setIsComparedWithPros] = useState(false);
   const scrollViewRef = useRef(null);
   useScrollToTop(scrollViewRef);
 
@@ -86,7 +64,7 @@ export function CourtStatsScreen({ navigation }) {
             aria-label={`${filter.description}, ${describeTotals(totals)}`}
             totals={totals}
             size="lg"
-            color={COLORS.primary}
+            color={totals.attempts > 0 ? COLORS.primary : COLORS.textSecondary}
           />
         }
       />
@@ -96,6 +74,8 @@ export function CourtStatsScreen({ navigation }) {
         <>
           <ComparableHeatMap
             zoneTotals={zoneTotals}
+            isComparedWithPros={isComparedWithPros}
+            onComparisonChange={setIsComparedWithPros}
             onZonePress={(zoneId) => navigation.navigate(ROUTES.zoneDetail, { zoneId, filter })}
           />
           <WeakSpotCard

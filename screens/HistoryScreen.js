@@ -21,7 +21,7 @@ import { useStartSession } from '../hooks/live/useStartSession';
 import { useToday } from '../hooks/useToday';
 
 // The initial rows stay mounted, so the tallest phone (11 rows a screen) holds at most 40 rows.
-const VIRTUALIZATION_PROPS = { initialNumToRender: 11, windowSize: 2.5 };
+const VIRTUALIZATION_PROPS = { initialNumToRender: 10, windowSize: 2.5 };
 
 export function HistoryScreen() {
   const { months, days } = useHistory();

@@ -35,7 +35,6 @@ export function ZoneDetailScreen({ navigation, route }) {
       {totals?.attempts > 0 ? (
         <>
           <ZoneSummary zoneId={zoneId} totals={totals} />
-          <WeeklyTrendCard weeks={weeks} />
           <MirrorComparison
             zoneId={zoneId}
             zoneTotals={zoneTotals}
@@ -43,6 +42,7 @@ export function ZoneDetailScreen({ navigation, route }) {
               navigation.replace(route.name, { zoneId: mirroredZoneId, filter })
             }
           />
+          <WeeklyTrendCard weeks={weeks} />
           <AppText variant="micro" color={COLORS.textSecondary}>
             {PRO_AVERAGES_CREDIT}
           </AppText>

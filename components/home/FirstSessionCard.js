@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { ListRow } from '../common/ListRow';
 import { CourtThumbnail } from '../court/CourtThumbnail';
 
 const PROMPT = 'No shots yet — start your first session';
@@ -18,7 +17,10 @@ export function FirstSessionCard({ isCompact }) {
   if (isCompact) {
     return (
       <Card isHero style={styles.compactCard}>
-        <ListRow leading={<CourtThumbnail zoneIds={HIGHLIGHTED_ZONE_IDS} />} title={PROMPT} />
+        <CourtThumbnail width={72} zoneIds={HIGHLIGHTED_ZONE_IDS} />
+        <AppText variant="bodyStrong" style={styles.compactPrompt}>
+          {PROMPT}
+        </AppText>
       </Card>
     );
   }
@@ -38,6 +40,7 @@ export function FirstSessionCard({ isCompact }) {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.xl },
-  compactCard: { paddingVertical: 0 },
   prompt: { maxWidth: 230, marginTop: SPACING.sm },
+  compactCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  compactPrompt: { flexShrink: 1, maxWidth: 180 },
 });

@@ -4,19 +4,17 @@ import { COLORS, SPACING } from '../../constants/theme';
 import { getGreeting } from '../../utils/home/greeting';
 import { AppText } from '../common/AppText';
 
-const MAX_DISPLAY_VARIANT_LENGTH = 12;
+/** Returns the largest text variant in which displayName fits one line of a narrow phone. */
+function getNameVariant(displayName) {
+  if (displayName.length <= 12) return 'display';
+  return displayName.length <= 18 ? 'title' : 'heading';
+}
 
 export function Greeting({ displayName, now }) {
   return (
     <View style={styles.greeting}>
       <AppText color={COLORS.textSecondary}>{getGreeting(now)}</AppText>
-      <AppText
-        role="heading"
-        variant={displayName.length > MAX_DISPLAY_VARIANT_LENGTH ? 'title' : 'display'}
-        numberOfLines={2}
-        adjustsFontSizeToFit
-        style={styles.name}
-      >
+      <AppText role="heading" variant={getNameVariant(displayName)} style={styles.name}>
         {displayName}
       </AppText>
     </View>

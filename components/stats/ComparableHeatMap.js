@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SIZES, SPACING } from '../../constants/theme';
@@ -9,9 +8,12 @@ import { HeatMap } from '../court/HeatMap';
 import { Toggle } from '../form/Toggle';
 
 /** The heat map and its legend, with the switch that compares each zone with NBA averages. */
-export function ComparableHeatMap({ zoneTotals, onZonePress }) {
-  const [isComparedWithPros, setIsComparedWithPros] = useState(false);
-
+export function ComparableHeatMap({
+  zoneTotals,
+  isComparedWithPros,
+  onComparisonChange,
+  onZonePress,
+}) {
   return (
     <View style={styles.container}>
       <HeatMap
@@ -31,7 +33,7 @@ export function ComparableHeatMap({ zoneTotals, onZonePress }) {
           <Toggle
             accessibilityLabel="vs. pros"
             value={isComparedWithPros}
-            onChange={setIsComparedWithPros}
+            onChange={onComparisonChange}
           />
         </View>
         {isComparedWithPros && (

@@ -39,6 +39,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   summary: { flex: 1, alignItems: 'flex-start' },
-  figure: { marginTop: -SPACING.xs },
+  figure: { marginTop: -2, marginBottom: -6 },
   counts: { marginBottom: SPACING.xs },
 });

@@ -31,7 +31,7 @@ export function ZoneSummary({ zoneId, totals }) {
             value: formatPointsPerShot(zoneId, totals),
             color: COLORS.primary,
           },
-          { label: 'NBA average', value: getProPercentage(zoneId), suffix: '%' },
+          { label: 'NBA average', value: `${getProPercentage(zoneId)}%` },
         ]}
       />
     </>

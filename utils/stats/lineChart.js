@@ -1,9 +1,9 @@
-const TICK_STEPS = [2, 5, 10, 20, 25, 50];
-const MAX_INTERVAL_COUNT = 3;
+const TICK_STEPS = [5, 10, 20, 25];
+const MAX_INTERVAL_COUNT = 4;
 // Keeps the axis from collapsing to one tick when all percentages are equal.
 const AXIS_MARGIN = 0.5;
 
-/** Returns 2 to 4 round, evenly spaced ticks from 0 to 100, ascending, that span percentages. */
+/** Returns 2 to 5 round, evenly spaced ticks from 0 to 100, ascending, that span percentages. */
 export function calculateAxisTicks(percentages) {
   const minimum = Math.max(0, Math.min(...percentages) - AXIS_MARGIN);
   const maximum = Math.min(100, Math.max(...percentages) + AXIS_MARGIN);

@@ -14,6 +14,6 @@ export function describeMirroredZone(totals, mirroredTotals) {
     return 'Too few shots to compare';
   }
   const change = calculatePercentageChange(totals, mirroredTotals);
-  if (change === 0) return 'Level with this side';
-  return `${Math.abs(change).toFixed(1)} ${change > 0 ? 'above' : 'below'} this side`;
+  if (change === 0) return 'Even on both sides';
+  return `${Math.abs(change).toFixed(1)} ${change > 0 ? 'better' : 'worse'} on that side`;
 }
