@@ -9,11 +9,12 @@ import { ActionSheet } from '../components/overlay/ActionSheet';
 import { ConfirmDialog } from '../components/overlay/ConfirmDialog';
 import { UnavailableState } from '../components/team/UnavailableState';
 import { useAssignmentResults } from '../hooks/assignments/useAssignmentResults';
-import { useDeleteAssignment } from '../hooks/assignments/useDeleteAssignment';
 import { useCoachedTeam } from '../hooks/coach/useCoachedTeam';
 import { useCsvShare } from '../hooks/export/useCsvShare';
+import { useConfirmedRequest } from '../hooks/useConfirmedRequest';
 import { useToday } from '../hooks/useToday';
 import { ROUTES } from '../navigation/routes';
+import { createDeleteAssignmentConfirmation } from '../utils/assignments/confirmations';
 import { createAssignmentTable } from '../utils/export/assignmentTable';
 
 export function AssignmentDetailScreen({ navigation, route }) {
@@ -21,14 +22,13 @@ export function AssignmentDetailScreen({ navigation, route }) {
   const today = useToday();
   const { isTeamGone } = useCoachedTeam(teamId);
   const { assignment, results, status, retry } = useAssignmentResults(teamId, assignmentId);
-  const deletion = useDeleteAssignment(assignmentId, navigation.goBack);
+  const { askConfirmation, dialogProps } = useConfirmedRequest();
   const { shareCsv } = useCsvShare();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  // The dialog keeps the name, since the listener can report the deletion before the request returns.
-  const [nameToDelete, setNameToDelete] = useState(null);
   const isLoaded = Boolean(assignment && results) && !isTeamGone;
 
-  function createMenuActions({ workout, includesAllPlayers, assigneeIds }) {
+  function createMenuActions() {
+    const { workout, includesAllPlayers, assigneeIds } = assignment;
     const builderParams = { teamId, workout, assigneeIds: includesAllPlayers ? null : assigneeIds };
     return [
       {
@@ -48,19 +48,16 @@ export function AssignmentDetailScreen({ navigation, route }) {
         icon: 'trash-can-outline',
         label: 'Delete assignment',
         isDestructive: true,
-        onPress: () => setNameToDelete(workout.name),
+        onPress: () =>
+          askConfirmation(createDeleteAssignmentConfirmation(assignment, navigation.goBack)),
       },
     ];
   }
 
-  function cancelDeletion() {
-    deletion.clearError();
-    setNameToDelete(null);
-  }
-
   function renderFallback() {
     if (isTeamGone) return <UnavailableState subject="team" onBack={navigation.popToTop} />;
-    if (assignment === null && !deletion.isPending) {
+    // The listener can report this screen's own deletion before its request returns.
+    if (assignment === null && !dialogProps?.isPending) {
       return <UnavailableState subject="assignment" onBack={navigation.goBack} />;
     }
     return (
@@ -101,23 +98,11 @@ export function AssignmentDetailScreen({ navigation, route }) {
       {isMenuOpen && isLoaded && (
         <ActionSheet
           title={assignment.workout.name}
-          actions={createMenuActions(assignment)}
+          actions={createMenuActions()}
           onDismiss={() => setIsMenuOpen(false)}
         />
       )}
-      {nameToDelete && (
-        <ConfirmDialog
-          icon="trash-can-outline"
-          title="Delete assignment?"
-          message={`“${nameToDelete}” and everyone's progress on it will be removed. Players keep the shots they logged.`}
-          confirmLabel="Delete"
-          isDestructive
-          isPending={deletion.isPending}
-          errorMessage={deletion.errorMessage}
-          onConfirm={deletion.run}
-          onCancel={cancelDeletion}
-        />
-      )}
+      {dialogProps && <ConfirmDialog {...dialogProps} />}
     </>
   );
 }

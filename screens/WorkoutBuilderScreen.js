@@ -1,9 +1,5 @@
 import { useRef } from 'react';
-import { useWatch } from 'react-hook-form';
 
-import { AppText } from '../components/common/AppText';
-import { Button } from '../components/common/Button';
-import { RequestErrorBanner } from '../components/feedback/RequestErrorBanner';
 import { TextField } from '../components/form/TextField';
 import { NavigationBar } from '../components/layout/NavigationBar';
 import { Screen } from '../components/layout/Screen';
@@ -12,8 +8,8 @@ import { ConfirmDialog } from '../components/overlay/ConfirmDialog';
 import { UnavailableState } from '../components/team/UnavailableState';
 import { AssigneesField } from '../components/workoutBuilder/AssigneesField';
 import { DrillsField } from '../components/workoutBuilder/DrillsField';
+import { SaveFooter } from '../components/workoutBuilder/SaveFooter';
 import { ScheduleField } from '../components/workoutBuilder/ScheduleField';
-import { COLORS } from '../constants/theme';
 import { useDependencies } from '../contexts/DependenciesContext';
 import { useToast } from '../contexts/ToastContext';
 import { useCoachedTeam } from '../hooks/coach/useCoachedTeam';
@@ -21,32 +17,12 @@ import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useAssignWorkout } from '../hooks/workoutBuilder/useAssignWorkout';
 import { useWorkoutForm } from '../hooks/workoutBuilder/useWorkoutForm';
 import { openInCurrentTab, ROUTES } from '../navigation/routes';
-import { formatQuantity } from '../utils/format';
 
-function SaveFooter({ control, saving, onSave }) {
-  const dayCount = useWatch({ control, name: 'schedule' }).dueDates.length;
-  const assignedCount = saving.assignedDates.length;
-  const partialResult =
-    assignedCount > 0
-      ? `Only ${assignedCount} of ${formatQuantity(dayCount, 'day')} assigned. `
-      : '';
-
-  return (
-    <>
-      {saving.errorMessage ? (
-        <RequestErrorBanner message={partialResult + saving.errorMessage} />
-      ) : (
-        <AppText variant="caption" color={COLORS.textSecondary} align="center">
-          Assigned workouts can be duplicated, not edited.
-        </AppText>
-      )}
-      <Button
-        label={dayCount > 1 ? `Save and assign ${dayCount} days` : 'Save and assign'}
-        isLoading={saving.isPending}
-        onPress={onSave}
-      />
-    </>
-  );
+function getDiscardMessage({ isPending, assignedDates }) {
+  if (isPending) return "It's still being saved. If that fails, what you entered will be lost.";
+  if (assignedDates.length > 0)
+    return "The days already assigned stay. The others won't be assigned.";
+  return "It hasn't been assigned, so what you entered will be lost.";
 }
 
 export function WorkoutBuilderScreen({ navigation, route }) {
@@ -123,11 +99,7 @@ export function WorkoutBuilderScreen({ navigation, route }) {
         <ConfirmDialog
           icon="trash-can-outline"
           title="Discard workout?"
-          message={
-            saving.assignedDates.length > 0
-              ? "The days already assigned stay. The others won't be assigned."
-              : "It hasn't been assigned, so what you entered will be lost."
-          }
+          message={getDiscardMessage(saving)}
           confirmLabel="Discard"
           cancelLabel="Keep editing"
           isDestructive

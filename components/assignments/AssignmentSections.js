@@ -1,8 +1,9 @@
-import { SectionList, StyleSheet } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { CardListItem } from '../common/CardList';
 import { StaleDataBanner } from '../feedback/RemoteStatus';
+import { Skeleton } from '../feedback/Skeleton';
 import { SCREEN_PADDING } from '../layout/Screen';
 import { SectionLabel } from '../layout/SectionHeader';
 import { CompletedAssignmentRow } from './CompletedAssignmentRow';
@@ -21,6 +22,7 @@ export function AssignmentSections({ groups, pages, today, status, onStart, onOp
   const sections = Object.entries(SECTION_TITLES)
     .map(([key, title]) => ({ key, title, data: groups[key], page: pages[key] }))
     .filter((section) => section.data.length > 0);
+  const isCompletedLoading = !pages.completed.records && pages.completed.status === 'loading';
 
   function renderItem({ item, index, section }) {
     if (section.key !== 'completed') {
@@ -47,6 +49,13 @@ export function AssignmentSections({ groups, pages, today, status, onStart, onOp
         page ? <PageFooter page={page} accessibilityLabel={`Show older, ${title}`} /> : null
       }
       ListHeaderComponent={<StaleDataBanner status={status} />}
+      ListFooterComponent={
+        isCompletedLoading ? (
+          <View style={styles.skeleton}>
+            <Skeleton rowCount={2} />
+          </View>
+        ) : null
+      }
       stickySectionHeadersEnabled={false}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={SCREEN_PADDING}
@@ -56,5 +65,6 @@ export function AssignmentSections({ groups, pages, today, status, onStart, onOp
 
 const styles = StyleSheet.create({
   label: { marginTop: SPACING.lg },
+  skeleton: { marginTop: SPACING.xl },
   labelAboveRows: { marginBottom: SPACING.md },
 });

@@ -6,7 +6,7 @@ import {
   createRecentAssignmentSubscriptions,
 } from '../../store/assignments/coachSubscriptions';
 import { summarizeAssignments } from '../../utils/assignments/teamAssignments';
-import { combineStatuses, useSubscriptions } from '../useSubscription';
+import { combineResults, useSubscriptions } from '../useSubscription';
 import { useToday } from '../useToday';
 
 const UNKNOWN_SUMMARY = { assignments: undefined, countsByPlayerId: new Map() };
@@ -48,10 +48,5 @@ export function useActiveAssignments(teamId) {
     undatedPendingIds,
   ]);
 
-  const results = [recent, pending, older];
-  return {
-    ...summary,
-    status: combineStatuses(results.map((result) => result.status)),
-    retry: () => results.forEach((result) => result.retry()),
-  };
+  return { ...summary, ...combineResults([recent, pending, older]) };
 }

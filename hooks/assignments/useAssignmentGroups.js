@@ -5,7 +5,7 @@ import {
   createOwnExpiredSubscription,
 } from '../../store/assignments/playerSubscriptions';
 import { groupAssignments } from '../../utils/assignments/playerAssignments';
-import { combineStatuses } from '../useSubscription';
+import { combineResults } from '../useSubscription';
 import { useToday } from '../useToday';
 import { usePagedSubscription } from './usePagedSubscription';
 import { usePlayerAssignments } from './usePlayerAssignments';
@@ -38,13 +38,11 @@ export function useAssignmentGroups(teamId) {
   );
   // Cached assignments show at once, but "none" needs the answer of every query.
   const isKnown = assignments && (assignments.length > 0 || (expired.records && completed.records));
-  const results = [active, expired, completed];
 
   return {
     groups: isKnown ? groupAssignments(assignments, today) : undefined,
     pages: { expired, completed },
     isPlayer: active.isPlayer,
-    status: combineStatuses(results.map((result) => result.status)),
-    retry: () => results.forEach((result) => result.retry()),
+    ...combineResults([active, expired, completed]),
   };
 }

@@ -6,7 +6,7 @@ import { createAssigneeResults } from '../../utils/assignments/assigneeResults';
 import { MINUTE_MS } from '../../utils/dates';
 import { useNow } from '../useNow';
 import { useRoster } from '../useRoster';
-import { combineStatuses, useSubscriptions } from '../useSubscription';
+import { combineResults, useSubscriptions } from '../useSubscription';
 
 /**
  * Returns an assignment and the live result of each assignee. Both are undefined until known, and
@@ -15,7 +15,7 @@ import { combineStatuses, useSubscriptions } from '../useSubscription';
 export function useAssignmentResults(teamId, assignmentId) {
   const now = useNow(MINUTE_MS);
   const roster = useRoster(teamId);
-  const { dataList, status, retry } = useSubscriptions([
+  const { dataList, ...assignmentResult } = useSubscriptions([
     createAssignmentSubscription(assignmentId),
     createAssignmentProgressSubscription(teamId, assignmentId),
   ]);
@@ -27,10 +27,6 @@ export function useAssignmentResults(teamId, assignmentId) {
       progressRecords &&
       roster.players &&
       createAssigneeResults(progressRecords, roster.players, now),
-    status: combineStatuses([status, roster.status]),
-    retry() {
-      retry();
-      roster.retry();
-    },
+    ...combineResults([assignmentResult, roster]),
   };
 }

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { createLatestAssignmentsSubscription } from '../../store/assignments/coachSubscriptions';
 import { pickPastAssignments } from '../../utils/assignments/teamAssignments';
-import { combineStatuses } from '../useSubscription';
+import { combineResults } from '../useSubscription';
 import { useToday } from '../useToday';
 import { useActiveAssignments } from './useActiveAssignments';
 import { usePagedSubscription } from './usePagedSubscription';
@@ -29,10 +29,6 @@ export function usePastAssignments(teamId) {
   return {
     assignments: isPageAllActive ? undefined : assignments,
     page,
-    status: combineStatuses([active.status, page.status]),
-    retry() {
-      active.retry();
-      page.retry();
-    },
+    ...combineResults([active, page]),
   };
 }

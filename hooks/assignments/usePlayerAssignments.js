@@ -10,7 +10,7 @@ import {
 } from '../../store/sessions/sessionSelectors';
 import { createPlayerAssignments } from '../../utils/assignments/playerAssignments';
 import { useMemberships } from '../useMemberships';
-import { combineStatuses, useSubscriptions } from '../useSubscription';
+import { combineResults, useSubscriptions } from '../useSubscription';
 import { useToday } from '../useToday';
 
 const NO_RECORDS = [];
@@ -27,7 +27,7 @@ export function usePlayerAssignments(pastRecords = NO_RECORDS) {
   const today = useToday();
   const { memberships, ...membershipsResult } = useMemberships();
   const isPlayer = memberships?.some((membership) => membership.role === 'player') ?? false;
-  const { dataList, status, retry } = useSubscriptions(
+  const { dataList, ...activeResult } = useSubscriptions(
     isPlayer ? createOwnActiveSubscriptions(today) : [],
   );
   const sessionsByAssignmentId = useSelector(selectSessionsByAssignmentId);
@@ -48,11 +48,7 @@ export function usePlayerAssignments(pastRecords = NO_RECORDS) {
     assignments,
     isPlayer,
     today,
-    status: combineStatuses([membershipsResult.status, status]),
-    retry() {
-      membershipsResult.retry();
-      retry();
-    },
+    ...combineResults([membershipsResult, activeResult]),
   };
 }
 

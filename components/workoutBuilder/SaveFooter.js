@@ -1,0 +1,34 @@
+import { useWatch } from 'react-hook-form';
+
+import { COLORS } from '../../constants/theme';
+import { formatQuantity } from '../../utils/format';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { RequestErrorBanner } from '../feedback/RequestErrorBanner';
+
+/** saving is the result of useAssignWorkout. */
+export function SaveFooter({ control, saving, onSave }) {
+  const dayCount = useWatch({ control, name: 'schedule' }).dueDates.length;
+  const assignedCount = saving.assignedDates.length;
+  const partialResult =
+    assignedCount > 0
+      ? `Only ${assignedCount} of ${formatQuantity(dayCount, 'day')} assigned. `
+      : '';
+
+  return (
+    <>
+      {saving.errorMessage ? (
+        <RequestErrorBanner message={partialResult + saving.errorMessage} />
+      ) : (
+        <AppText variant="caption" color={COLORS.textSecondary} align="center">
+          Assigned workouts can be duplicated, not edited.
+        </AppText>
+      )}
+      <Button
+        label={dayCount > 1 ? `Save and assign ${dayCount} days` : 'Save and assign'}
+        isLoading={saving.isPending}
+        onPress={onSave}
+      />
+    </>
+  );
+}
