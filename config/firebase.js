@@ -4,10 +4,14 @@ import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
+import { createAuthStorage } from '../services/authStorage';
+
 export function createFirebase(firebaseOptions) {
   const app = initializeApp(firebaseOptions);
   return {
-    auth: initializeAuth(app, { persistence: getReactNativePersistence(AsyncStorage) }),
+    auth: initializeAuth(app, {
+      persistence: getReactNativePersistence(createAuthStorage(AsyncStorage)),
+    }),
     firestore: getFirestore(app),
     functions: getFunctions(app),
   };

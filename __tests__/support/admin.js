@@ -28,7 +28,8 @@ function convertToRecord(snapshot) {
     name,
     value instanceof Timestamp ? value.toMillis() : value,
   ]);
-  return { id: snapshot.id, ...Object.fromEntries(fields) };
+  // fetch creates its arrays outside Jest's sandbox, and Firestore refuses to write those back.
+  return JSON.parse(JSON.stringify({ id: snapshot.id, ...Object.fromEntries(fields) }));
 }
 
 /** Resolves to the record at path, with times in epoch milliseconds, or null if there is none. */

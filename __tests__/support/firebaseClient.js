@@ -15,6 +15,7 @@ import {
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import { randomUUID } from 'node:crypto';
 
+import { createAuthStorage } from '../../services/authStorage';
 import { createMemoryStorage } from './fakes/storage';
 import { connectedClients } from './firestoreConnections';
 
@@ -40,7 +41,9 @@ export function createFirebaseClient({
 } = {}) {
   const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'test-api-key' }, appName);
 
-  const auth = initializeAuth(app, { persistence: getReactNativePersistence(storage) });
+  const auth = initializeAuth(app, {
+    persistence: getReactNativePersistence(createAuthStorage(storage)),
+  });
   connectAuthEmulator(auth, `http://${authHost}`, { disableWarnings: true });
 
   const firestore = getFirestore(app);
