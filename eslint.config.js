@@ -17,6 +17,10 @@ const IO_IMPORTS = {
   regex: '^(@?firebase(/|$)|@react-native-async-storage/)',
   message: 'Only services/ and config/ import Firebase and AsyncStorage.',
 };
+const ZOD_RESOLVER_IMPORTS = {
+  regex: '^@hookform/resolvers/zod$',
+  message: 'Use standardSchemaResolver. zodResolver bundles a second copy of zod.',
+};
 
 function forbidDirectories(directories) {
   return {
@@ -33,7 +37,7 @@ function restrictImports(files, ...patterns) {
 }
 
 function restrictAppImports(directory, ...patterns) {
-  return restrictImports([`${directory}/**`], SERVER_IMPORTS, ...patterns);
+  return restrictImports([`${directory}/**`], SERVER_IMPORTS, ZOD_RESOLVER_IMPORTS, ...patterns);
 }
 
 const IMPORT_BOUNDARIES = [

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -34,7 +34,7 @@ function describeZones(zoneIds) {
 export function DrillEditorSheet({ title, drill, onSave, onDismiss }) {
   const { control, formState, getValues, handleSubmit, setValue } = useForm({
     defaultValues: createDrillFormValues(drill),
-    resolver: zodResolver(drillFormSchema),
+    resolver: standardSchemaResolver(drillFormSchema),
     // Focus would open the keyboard over the court, where picking a zone also fills in the name.
     shouldFocusError: false,
   });

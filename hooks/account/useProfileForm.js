@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 
@@ -10,7 +10,7 @@ import { useOnlineAction } from '../useOnlineAction';
 export function useProfileForm({ displayName, email }, onSaved) {
   const dispatch = useDispatch();
   const { control, formState, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(profileSchema),
+    resolver: standardSchemaResolver(profileSchema),
     defaultValues: { displayName: displayName ?? '', email: email ?? '' },
   });
   const { run, isPending, errorMessage } = useOnlineAction(async (values) => {

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
@@ -18,7 +18,7 @@ export function useCreateTeamForm(onCreated) {
   // A retry must repeat its requestId, but the server ignores a new name under an old requestId.
   const [requestIdsByName] = useState(() => new Map());
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(teamFormSchema),
+    resolver: standardSchemaResolver(teamFormSchema),
     defaultValues: { name: '' },
   });
   const typedName = useWatch({ control, name: 'name' });

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 
 import {
@@ -14,7 +14,7 @@ export function useWorkoutForm({ teamId, workout, assigneeIds }) {
   const roster = useRoster(teamId);
   const { control, formState, getValues, handleSubmit, setValue } = useForm({
     defaultValues: createWorkoutFormValues({ workout, assigneeIds }),
-    resolver: zodResolver(createWorkoutFormSchema({ players: roster.players, today })),
+    resolver: standardSchemaResolver(createWorkoutFormSchema({ players: roster.players, today })),
   });
 
   function setNameIfBlank(name) {
