@@ -7,13 +7,13 @@ import * as assignmentHandlers from '../../functions/callables/assignments.js';
 import * as membershipHandlers from '../../functions/callables/memberships.js';
 import * as teamHandlers from '../../functions/callables/teams.js';
 import { getAssignmentReference, getUserReference } from '../../functions/services/references.js';
-import { auth, firestore } from './admin.mjs';
+import { auth, firestore as defaultFirestore } from './admin.mjs';
 import { createRandom } from './random.mjs';
 import { simulateSession } from './sessionSimulation.mjs';
 import { backdateEvents, writeSessions } from './sessionWrites.mjs';
 import { TEAM_WORKOUTS } from './teamWorkouts.mjs';
 
-const RANDOM_SEED = 23;
+const DEFAULT_RANDOM_SEED = 23;
 const CALLABLE_HANDLERS = {
   ...accountHandlers,
   ...assignmentHandlers,
@@ -27,9 +27,13 @@ const CALLABLE_HANDLERS = {
  */
 export class Seeder {
   now = Date.now();
-  random = createRandom(RANDOM_SEED);
   #teamIds = [];
   #simulations = [];
+
+  constructor({ firestore = defaultFirestore, randomSeed = DEFAULT_RANDOM_SEED } = {}) {
+    this.firestore = firestore;
+    this.random = createRandom(randomSeed);
+  }
 
   /** Returns the local date dayOffset days from today, as YYYY-MM-DD. */
   getDate(dayOffset) {
@@ -51,7 +55,8 @@ export class Seeder {
 
   /** Runs the callable functionName as user, at the time `now`. */
   callFunction(user, functionName, request, now = Date.now()) {
-    return CALLABLE_HANDLERS[functionName]({ firestore, auth, now, userId: user.id }, request);
+    const context = { firestore: this.firestore, auth, now, userId: user.id };
+    return CALLABLE_HANDLERS[functionName](context, request);
   }
 
   /** email is the profile's contact address. loginEmail identifies the account and must be unique. */
@@ -66,7 +71,7 @@ export class Seeder {
     const { uid } = await auth.createUser({ email: loginEmail, emailVerified: true });
     if (hasProfile) {
       const profile = { displayName, email, shareFreeSessions, createdAt: new Date(createdAt) };
-      await getUserReference(firestore, uid).create(profile);
+      await getUserReference(this.firestore, uid).create(profile);
     }
     return { id: uid, displayName, loginEmail, shareFreeSessions };
   }
@@ -105,7 +110,7 @@ export class Seeder {
       requestId: randomUUID(),
     };
     const response = await this.callFunction(team.coach, 'createAssignment', request, createdAt);
-    const assignment = await getAssignmentReference(firestore, response.assignmentId).get();
+    const assignment = await getAssignmentReference(this.firestore, response.assignmentId).get();
     return { id: assignment.id, teamId: team.id, workout: assignment.get('workout') };
   }
 
@@ -114,10 +119,12 @@ export class Seeder {
     const simulations = plans.map((plan) =>
       simulateSession(this.random, { endedAt: Date.now(), ...plan }),
     );
-    await writeSessions(simulations);
+    await writeSessions(this.firestore, simulations);
 
     this.#simulations.push(...simulations);
-    await Promise.all(this.#teamIds.map((teamId) => backdateEvents(teamId, this.#simulations)));
+    await Promise.all(
+      this.#teamIds.map((teamId) => backdateEvents(this.firestore, teamId, this.#simulations)),
+    );
     return simulations.map(({ id }) => id);
   }
 }

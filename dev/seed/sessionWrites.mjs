@@ -4,12 +4,11 @@ import {
   getSessionReference,
 } from '../../functions/services/references.js';
 import { waitUntil } from '../scripts/processes.mjs';
-import { firestore } from './admin.mjs';
 
 const TRIGGER_TIMEOUT_MS = 180_000;
 
 /** Stores the results of simulateSession, and waits until the session trigger has processed each. */
-export async function writeSessions(simulations) {
+export async function writeSessions(firestore, simulations) {
   const batch = firestore.batch();
   for (const { id, session, entries } of simulations) {
     const reference = getSessionReference(firestore, id);
@@ -45,7 +44,7 @@ function findEventTime({ type, userId, payload }, simulations) {
 }
 
 /** The trigger stamps events with the current time. This moves them to when their sessions took place. */
-export async function backdateEvents(teamId, simulations) {
+export async function backdateEvents(firestore, teamId, simulations) {
   const events = await getEventsReference(firestore, teamId).get();
   const batch = firestore.batch();
   for (const event of events.docs) {
