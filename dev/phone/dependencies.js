@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { getReactNativePersistence } from 'firebase/auth';
 
-import { createAuthStorage } from '../../services/authStorage';
 import { createPhoneDependencies } from '../../config/phoneDependencies';
+import { createAuthStorage } from '../../services/authStorage';
 import { createEmulatorFirebase } from '../emulatorFirebase';
 import { devSignInProvider } from '../signIn/devSignInProvider';
 
