@@ -136,6 +136,12 @@ export const ACCESS_TABLE = [
     allowed: {},
   },
   {
+    name: 'a membership lock',
+    path: 'membershipLocks/owner',
+    fields: { revision: 1 },
+    allowed: {},
+  },
+  {
     name: 'a session id reservation',
     path: 'sessionOwners/free',
     fields: { userId: 'owner' },
