@@ -3,6 +3,7 @@ export const LIVE_KEY = 'live';
 export const CURSORS_KEY = 'cursors';
 
 export const DRAFT_PREFIX = 'draft:';
+export const DRAFT_BACKUP_PREFIX = 'draftBackup:';
 export const ENTRY_PREFIX = 'entry:';
 export const QUEUE_PREFIX = 'queue:';
 export const SESSION_PREFIX = 'session:';

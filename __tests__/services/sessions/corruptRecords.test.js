@@ -107,9 +107,21 @@ test('saves the live session as finished when the record that names it is corrup
   ]);
 });
 
-test("keeps the live session's shots, as a free session, when its draft is corrupt", async () => {
+test('keeps the live session on its assignment when its draft is corrupt', async () => {
   const sessionId = startAssignment(store, createLocalAssignment());
   logShots(store, [true, false, true]);
+  const liveSession = store.select(selectLiveSession);
+
+  await relaunchWithCorruptRecord(`draft:${sessionId}`);
+
+  expect(store.select(selectLiveSession)).toEqual(liveSession);
+});
+
+test('keeps the shots, as a free session, when both copies of the draft are corrupt', async () => {
+  const sessionId = startAssignment(store, createLocalAssignment());
+  logShots(store, [true, false, true]);
+  await waitForStorage();
+  corruptRecord(store, `draftBackup:${sessionId}`);
 
   await relaunchWithCorruptRecord(`draft:${sessionId}`);
 
