@@ -64,6 +64,7 @@ export const FONTS = {
 export const TYPOGRAPHY = {
   display: { fontFamily: FONTS.extrabold, fontSize: 44, lineHeight: 52, letterSpacing: -1.5 },
   title: { fontFamily: FONTS.extrabold, fontSize: 34, lineHeight: 41, letterSpacing: -1.1 },
+  longTitle: { fontFamily: FONTS.extrabold, fontSize: 26, lineHeight: 32, letterSpacing: -0.7 },
   heading: { fontFamily: FONTS.extrabold, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
   bodyStrong: { fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 21, letterSpacing: -0.1 },
   body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 23, letterSpacing: -0.1 },

@@ -16,6 +16,7 @@ export function StatTiles({ tiles }) {
             color={COLORS.textSecondary}
             numberOfLines={1}
             adjustsFontSizeToFit
+            style={styles.label}
           >
             {label}
           </AppText>
@@ -27,6 +28,7 @@ export function StatTiles({ tiles }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
+  label: { marginRight: SPACING.xs, letterSpacing: 0.2 },
   tile: {
     flex: 1,
     paddingVertical: SPACING.md,

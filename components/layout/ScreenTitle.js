@@ -3,11 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 
+const MAX_FULL_SIZE_LENGTH = 24;
+
 export function ScreenTitle({ title, subtitle, trailing }) {
   return (
     <View style={styles.row}>
       <View style={styles.text}>
-        <AppText role="heading" variant="title">
+        <AppText
+          role="heading"
+          variant={title.length > MAX_FULL_SIZE_LENGTH ? 'longTitle' : 'title'}
+        >
           {title}
         </AppText>
         {subtitle && <AppText color={COLORS.textSecondary}>{subtitle}</AppText>}
