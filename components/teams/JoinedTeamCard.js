@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SIZES } from '../../constants/theme';
-import { formatRepProgress } from '../../utils/assignments/labels';
+import { formatWorkoutProgress } from '../../utils/assignments/labels';
 import { sortByPriority } from '../../utils/assignments/priority';
 import { formatQuantity } from '../../utils/format';
 import { CardHeading } from '../assignments/CardHeading';
@@ -32,7 +32,7 @@ function AssignmentPreview({ assignment, today }) {
         />
       }
       title={workout.name}
-      subtitle={formatRepProgress(workout.drills, drillTotals)}
+      subtitle={formatWorkoutProgress(workout.drills, drillTotals)}
       trailing={<DuePill dueDate={dueDate} today={today} />}
     />
   );
