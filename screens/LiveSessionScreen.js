@@ -108,11 +108,7 @@ export function LiveSessionScreen() {
         />
         <View style={{ height: controlsHeight }}>
           {mode === 'single' ? (
-            <ShotButtons
-              hasZone={selectedZoneId !== null}
-              streakLabel={isCompact ? streakLabel : null}
-              onShot={logger.logShot}
-            />
+            <ShotButtons streakLabel={isCompact ? streakLabel : null} onShot={logger.logShot} />
           ) : (
             <SetForm form={setForm} zoneId={selectedZoneId} size={setFormSize} />
           )}

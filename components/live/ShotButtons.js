@@ -29,9 +29,9 @@ function ShotButton({ label, icon, color, caption, style, onPress }) {
 }
 
 /** Miss and Make, which fill their parent. onShot receives whether the shot was a make. */
-export function ShotButtons({ hasZone, streakLabel, onShot }) {
+export function ShotButtons({ streakLabel, onShot }) {
   return (
-    <View style={[styles.row, !hasZone && styles.inactive]}>
+    <View style={styles.row}>
       <ShotButton
         label="Miss"
         icon="close"
@@ -59,7 +59,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.court,
   },
-  inactive: { opacity: 0.35 },
   miss: {
     borderWidth: 1,
     borderColor: applyOpacity(COLORS.danger, 0.4),

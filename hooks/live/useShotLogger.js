@@ -8,6 +8,7 @@ import {
   selectCurrentDrill,
   selectLastEntry,
   selectLiveTotals,
+  selectMakeStreak,
   selectWorkoutDrillTotals,
 } from '../../store/liveSession/liveSessionSelectors';
 import {
@@ -19,7 +20,7 @@ import {
   undoLastEntry,
 } from '../../store/liveSession/loggingThunks';
 import { describeTotals } from '../../utils/format';
-import { describeEntry, getOffTargetWarning } from '../../utils/live/liveText';
+import { describeEntry, formatStreak, getOffTargetWarning } from '../../utils/live/liveText';
 import { useHaptics } from '../useHaptics';
 import { ENTRY_LIMIT_MESSAGE } from './useLiveNotice';
 
@@ -84,6 +85,7 @@ export function useShotLogger() {
     playHaptic(newCompletion ? 'drillComplete' : hapticKind);
     announceSentences([
       `Logged ${describeEntry(entry)}`,
+      formatStreak(selectMakeStreak(state)),
       describeSessionTotal(state),
       outcome === 'offTarget' && getOffTargetWarning(selectCurrentDrill(state), entry.zoneId),
       newCompletion?.title,
