@@ -26,8 +26,8 @@ import {
 import { createRefusal, parseRequest } from '../services/refusals.js';
 import { assertTeamExists, findCoachedTeam } from '../services/teams.js';
 
-async function assertCallerCanJoin({ firestore, transaction, userId }, team) {
-  const membership = await transaction.get(getMembershipReference(firestore, team.id, userId));
+function assertCanJoin(team, membership) {
+  const userId = membership.get('userId');
   if (membership.get('status') === 'active') {
     throw createRefusal('already-member', `userId ${userId} has an active membership`);
   }
@@ -53,16 +53,20 @@ export async function lookupCode(context, request) {
 
 export async function joinTeam(context, request) {
   const { code } = parseRequest(codeRequestSchema, request);
-  const { userId } = context;
+  const { firestore, userId } = context;
 
   return runCodeTransaction(context, code, async (scope, team) => {
     const profile = await readCallerProfile(scope);
-    await assertCallerCanJoin(scope, team);
-    const enrollments = await readEnrollments(scope, team.id);
+    const membership = await scope.transaction.get(
+      getMembershipReference(firestore, team.id, userId),
+    );
+    assertCanJoin(team, membership);
     await assertBelowMembershipLimit(scope);
     await assertBelowPlayerLimit(scope, team.id);
+    const isFormerMember = membership.exists;
+    const enrollments = await readEnrollments(scope, { teamId: team.id, isFormerMember });
 
-    writeLock(scope, getTeamReference(scope.firestore, team.id));
+    writeLock(scope, getTeamReference(firestore, team.id));
     writeMembership(scope, { team, role: 'player', profile });
     addTeamToCoachLink(scope, team);
     writeEvent(scope, { teamId: team.id, userId, type: 'joined', subjectId: team.id }, {});

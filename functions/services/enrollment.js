@@ -4,7 +4,7 @@ import { getEarliestEnrollmentTime, getUtcDate } from '../domain/assignments.js'
 import { readDocuments } from './locks.js';
 import { writeProgress } from './progress.js';
 import { getAssignmentReference, queryByTeam } from './references.js';
-import { queryTeamSessions, readSessions } from './sessions.js';
+import { parseSessions, queryTeamSessions } from './sessions.js';
 
 async function findOpenAssignmentIds({ firestore, now }, teamId) {
   const assignments = queryByTeam(firestore, 'assignments', teamId).select('includesAllPlayers');
@@ -31,9 +31,10 @@ function groupSessionsByAssignmentId(sessions) {
  * Returns `{ assignment, sessions }` for each assignment that the caller receives by joining teamId:
  * those still open to all players, and those that the caller worked on during an earlier membership.
  */
-export async function readEnrollments(scope, teamId) {
+export async function readEnrollments(scope, { teamId, isFormerMember }) {
   const sessionsQuery = queryTeamSessions(scope.firestore, teamId, scope.userId);
-  const sessionGroups = groupSessionsByAssignmentId(await readSessions(scope, sessionsQuery));
+  const sessions = isFormerMember ? parseSessions(await scope.transaction.get(sessionsQuery)) : [];
+  const sessionGroups = groupSessionsByAssignmentId(sessions);
   const openAssignmentIds = await findOpenAssignmentIds(scope, teamId);
   const assignmentIds = new Set([...openAssignmentIds, ...sessionGroups.keys()]);
 

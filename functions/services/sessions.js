@@ -35,12 +35,13 @@ export function parseSession(snapshot) {
 }
 
 export function queryTeamSessions(firestore, teamId, userId) {
-  return queryByUser(firestore, 'sessions', userId).where('teamId', '==', teamId);
+  return queryByUser(firestore, 'sessions', userId)
+    .where('teamId', '==', teamId)
+    .select(...Object.keys(sessionSchema.shape));
 }
 
-export async function readSessions({ transaction }, query) {
-  const snapshot = await transaction.get(query.select(...Object.keys(sessionSchema.shape)));
-  return snapshot.docs.map(parseSession).filter((session) => session !== null);
+export function parseSessions(querySnapshot) {
+  return querySnapshot.docs.map(parseSession).filter((session) => session !== null);
 }
 
 export function deleteShots(sessionReference) {

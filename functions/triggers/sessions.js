@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { z } from 'zod';
 
 import { idSchema } from '../domain/schemas.js';
@@ -17,8 +19,8 @@ import {
 import {
   deleteShots,
   parseSession,
+  parseSessions,
   queryTeamSessions,
-  readSessions,
 } from '../services/sessions.js';
 
 const assignmentLinkSchema = z.object({ teamId: idSchema, assignmentId: idSchema });
@@ -67,63 +69,81 @@ async function readLinkedAssignment({ firestore, transaction }, link) {
   return isAssignee ? { id: assignment.id, ...assignment.data() } : null;
 }
 
+// Outside the transaction, whose range lock would make uploads wait.
+async function readLinkedSessions(firestore, { teamId, userId, assignmentId }) {
+  const teamSessions = queryTeamSessions(firestore, teamId, userId);
+  return parseSessions(await teamSessions.where('assignmentId', '==', assignmentId).get());
+}
+
+/** Returns the sessions that it counted, or null if the session produces no progress. */
 async function reconcileAssignedSession(scope, link, session) {
   const assignment = await readLinkedAssignment(scope, link);
-  if (!assignment) return;
+  if (!assignment) return null;
 
   const { sessionId, userId, teamId, assignmentId } = link;
-  const teamSessions = queryTeamSessions(scope.firestore, teamId, userId);
-  const sessions = await readSessions(
-    scope,
-    teamSessions.where('assignmentId', '==', assignmentId),
-  );
   const [startedEvent, completedEvent, savedEvent] = await readEvents(scope, [
     { teamId, userId, type: 'started', subjectId: assignmentId },
     { teamId, userId, type: 'completed', subjectId: assignmentId },
     { teamId, userId, type: 'sessionSaved', subjectId: sessionId },
   ]);
+  // After the events are locked, so that sessions are never older than the events.
+  const sessions = await readLinkedSessions(scope.firestore, link);
 
   const progress = writeProgress(scope, { assignment, userId, sessions });
   const workoutFields = { assignmentId, workoutName: assignment.workout.name };
   reconcileEvent(scope, startedEvent, progress.state === 'notStarted' ? null : workoutFields);
   reconcileEvent(scope, completedEvent, createCompletedPayload(progress, workoutFields));
   reconcileEvent(scope, savedEvent, createSavedPayload(session, workoutFields));
+  return sessions;
+}
+
+async function reconcileSession(scope, link, isNew) {
+  const { firestore, transaction } = scope;
+  const { sessionId, userId } = link;
+  const snapshot = await transaction.get(getSessionReference(firestore, sessionId));
+  const sessionExists = snapshot.get('userId') === userId;
+  if (await isAccountDeleted(scope, userId)) return { sessionExists, countedSessions: null };
+
+  // A session that was recreated under the same id with another link is a different session.
+  const hasSameLink = sessionExists && snapshot.get('assignmentId') === link.assignmentId;
+  const session = hasSameLink ? parseSession(snapshot) : null;
+  let countedSessions = null;
+  if (link.teamId === null) await reconcileFreeSession(scope, link, session);
+  else countedSessions = await reconcileAssignedSession(scope, link, session);
+
+  // Shots name no owner. This reserves sessionId until a deleted session's shots are gone.
+  if (sessionExists && isNew) {
+    transaction.set(getSessionOwnerReference(firestore, sessionId), { userId });
+  }
+  return { sessionExists, countedSessions };
 }
 
 /**
  * Recomputes the progress and events that depend on a session, and deletes a deleted session's shots.
- * Deliveries repeat and arrive in any order, so before and after (the document's data, if any) supply
- * only the fields that the rules keep constant. Everything else is read again.
+ * Deliveries repeat and arrive in any order, so change.before and change.after (the document's data,
+ * if any) supply only the fields that the rules keep constant. Everything else is read again.
  */
-export async function handleSessionWrite({ firestore, now }, { sessionId, before, after }) {
+export async function handleSessionWrite({ firestore, now }, change) {
+  const { sessionId, before, after } = change;
   // The repeated deletion of a session can be delivered with neither.
   if (!before && !after) return;
 
   const { userId, teamId, assignmentId } = after ?? before;
   const link = { sessionId, userId, teamId, assignmentId };
-  const sessionReference = getSessionReference(firestore, sessionId);
-  const ownerReference = getSessionOwnerReference(firestore, sessionId);
-
-  const { sessionExists } = await firestore.runTransaction(async (transaction) => {
-    const scope = { firestore, transaction, now };
-    const snapshot = await transaction.get(sessionReference);
-    const isCurrent = snapshot.get('userId') === userId;
-
-    if (!(await isAccountDeleted(scope, userId))) {
-      // A session that was recreated under the same id with another link is a different session.
-      const hasSameLink = isCurrent && snapshot.get('assignmentId') === assignmentId;
-      const session = hasSameLink ? parseSession(snapshot) : null;
-      if (teamId === null) await reconcileFreeSession(scope, link, session);
-      else await reconcileAssignedSession(scope, link, session);
-
-      // Shots name no owner. This reserves sessionId until a deleted session's shots are gone.
-      if (isCurrent && !before) transaction.set(ownerReference, { userId });
-    }
-    return { sessionExists: isCurrent };
-  });
+  const { sessionExists, countedSessions } = await firestore.runTransaction((transaction) =>
+    reconcileSession({ firestore, transaction, now }, link, !before),
+  );
 
   if (!sessionExists) {
-    await deleteShots(sessionReference);
-    await ownerReference.delete();
+    await deleteShots(getSessionReference(firestore, sessionId));
+    await getSessionOwnerReference(firestore, sessionId).delete();
+  }
+
+  // If another linked session changed meanwhile, this commit may have replaced a newer result.
+  if (
+    countedSessions &&
+    !isDeepStrictEqual(countedSessions, await readLinkedSessions(firestore, link))
+  ) {
+    await handleSessionWrite({ firestore, now }, change);
   }
 }

@@ -1,3 +1,5 @@
+import { Query } from 'firebase-admin/firestore';
+
 import { readEvents, readEventTypes, readProgress } from '../support/database';
 import { deleteSession, deliverChange, uploadSession, writeSession } from '../support/sessions';
 import { createAssignedPlayer, DRILL } from '../support/teams';
@@ -142,6 +144,20 @@ describe('delivery', () => {
     await deliverChange(checkpoint);
 
     await expectProgress({ state: 'completed', lastCheckpointAt: null });
+  });
+
+  test('a slow delivery does not lose a session that is uploaded while it runs', async () => {
+    const change = await uploadAssignedSession({ attempts: 5 });
+    const querySpy = jest.spyOn(Query.prototype, 'get').mockImplementation(async function () {
+      querySpy.mockRestore();
+      const staleSnapshot = await this.get();
+      await uploadAssignedSession({ attempts: 7 });
+      return staleSnapshot;
+    });
+
+    await deliverChange(change);
+
+    await expectProgress({ drillTotals: { [DRILL.id]: { attempts: 12, makes: 0 } } });
   });
 
   test('an upload delivered after the deletion restores nothing', async () => {

@@ -1,4 +1,4 @@
-import { Transaction } from 'firebase-admin/firestore';
+import { Query, Transaction } from 'firebase-admin/firestore';
 
 import { PAGE_SIZE } from '../../../functions/services/pagination';
 import {
@@ -126,7 +126,11 @@ describe('in a team of 100', () => {
   }
 
   async function countTriggerReads(userId, assignment) {
-    const spies = ['get', 'getAll'].map((method) => jest.spyOn(Transaction.prototype, method));
+    const spies = [
+      jest.spyOn(Transaction.prototype, 'get'),
+      jest.spyOn(Transaction.prototype, 'getAll'),
+      jest.spyOn(Query.prototype, 'get'),
+    ];
     await uploadSession(userId, { assignment });
     const results = spies.flatMap((spy) => spy.mock.results);
     spies.forEach((spy) => spy.mockRestore());
@@ -135,13 +139,13 @@ describe('in a team of 100', () => {
     return snapshots.flatMap((snapshot) => snapshot.docs ?? snapshot).length;
   }
 
-  test('the trigger reads 8 documents, however many unlinked sessions exist', async () => {
+  test('the trigger reads 9 documents, however many unlinked sessions exist', async () => {
     const { team, assignment } = await createFullTeam();
     const [userId] = assignment.assigneeIds;
     const unlinkedSession = { userId, teamId: team.id, assignmentId: 'earlier' };
     await writeDocuments(30, (index) => [`sessions/unlinked-${index}`, unlinkedSession]);
 
-    expect(await countTriggerReads(userId, assignment)).toBe(8);
+    expect(await countTriggerReads(userId, assignment)).toBe(9);
   });
 
   test('everyone finishing at once gives exact totals and each event once', async () => {
