@@ -12,10 +12,16 @@ export function convertDocument(snapshot) {
 // Offline, Firestore raises no error: it reports empty results with metadata.fromCache set.
 // Only snapshots that the server has confirmed therefore reach onData.
 function subscribeToServerSnapshots(reference, convertSnapshot, { onData, onStale, onError }) {
+  let isFirstSnapshot = true;
   return onSnapshot(
     reference,
     { includeMetadataChanges: true },
     (snapshot) => {
+      // A connected query also starts from the cache when other listeners hold some of its documents.
+      const isPartialResult = isFirstSnapshot && snapshot.metadata.fromCache && snapshot.size > 0;
+      isFirstSnapshot = false;
+      if (isPartialResult) return;
+
       if (snapshot.metadata.fromCache) onStale();
       else if (!snapshot.metadata.hasPendingWrites) onData(convertSnapshot(snapshot));
     },
