@@ -9,7 +9,7 @@ import { ListRow } from '../common/ListRow';
 import { Skeleton } from '../feedback/Skeleton';
 
 // A week of repeated workouts would otherwise push the roster far down the screen.
-const COLLAPSED_ASSIGNMENT_COUNT = 3;
+const COLLAPSED_ASSIGNMENT_COUNT = 4;
 
 function NoticeCard({ icon, title, message }) {
   return (

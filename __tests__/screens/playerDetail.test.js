@@ -1,0 +1,89 @@
+import { readCollection, readDocument, updateDocument } from '../support/admin';
+import { launchOnPlayerDetail } from '../support/coach';
+import {
+  createAccount,
+  createAssignment,
+  createPlayer,
+  createStoredSession,
+  createTeam,
+  joinTeam,
+} from '../support/fixtures';
+
+const SHARED_ZONE_LABEL = 'Right wing 3, 8 of 32, 25.0%';
+
+let team;
+let player;
+
+beforeEach(async () => {
+  team = await createTeam(await createAccount({ displayName: 'Coach Rivera' }));
+  player = await createPlayer(team, { shareFreeSessions: true });
+  await createStoredSession(player, { zoneTotals: { 12: { attempts: 32, makes: 8 } } });
+});
+
+test("a sharing player's map leaves out another team's assigned work", async () => {
+  const otherTeam = await createTeam(await createAccount());
+  await joinTeam(player, otherTeam);
+  const zoneTotals = { 12: { attempts: 10, makes: 10 } };
+  await createStoredSession(player, { assignment: await createAssignment(otherTeam), zoneTotals });
+  const phone = await launchOnPlayerDetail(team, player);
+
+  expect(await phone.findByLabelText(SHARED_ZONE_LABEL)).toBeOnTheScreen();
+});
+
+test('opens a recent session read-only', async () => {
+  const phone = await launchOnPlayerDetail(team, player);
+  await phone.press(/^Free session, /);
+  await phone.findByLabelText('Misses: 24');
+
+  expect(phone.queryByText('Delete session')).not.toBeOnTheScreen();
+});
+
+test('opens a session whose drills are malformed', async () => {
+  const workout = { id: 'workout-1', name: 'Malformed', drills: [null, 7] };
+  await createStoredSession(player, { workout, drillTotals: { 'drill-1': null } });
+  const phone = await launchOnPlayerDetail(team, player);
+  await phone.press(/^Malformed, /);
+
+  expect(await phone.findByLabelText('Makes: 5')).toBeOnTheScreen();
+});
+
+test('withdraws an open free session when the player stops sharing', async () => {
+  const phone = await launchOnPlayerDetail(team, player);
+  await phone.press(/^Free session, /);
+  await updateDocument(`users/${player.id}`, { shareFreeSessions: false });
+
+  expect(await phone.findByText('This session is no longer available')).toBeOnTheScreen();
+});
+
+test('withdraws the map when the player leaves', async () => {
+  const phone = await launchOnPlayerDetail(team, player);
+  await phone.findByLabelText(SHARED_ZONE_LABEL);
+  await player.callFunction('leaveTeam', { teamId: team.id });
+  await phone.findByText('This player is no longer on the team');
+
+  expect(phone.queryByLabelText(SHARED_ZONE_LABEL)).not.toBeOnTheScreen();
+});
+
+test('removes the player after confirmation', async () => {
+  const phone = await launchOnPlayerDetail(team, player);
+  await phone.press('More options');
+  await phone.press('Remove from team');
+  await phone.press('Remove');
+  await phone.findByText('Share your code to add players');
+
+  expect(await readDocument(`memberships/${team.id}_${player.id}`)).toMatchObject({
+    status: 'removed',
+  });
+});
+
+test("assigns the player's weak spot to them alone in two taps", async () => {
+  await createPlayer(team, { displayName: 'Lena Kim' });
+  const phone = await launchOnPlayerDetail(team, player);
+  await phone.press('Assign');
+  await phone.press('Save and assign');
+  await phone.findByLabelText('Maya Chen, Not started');
+
+  expect(await readCollection('assignments', { teamId: team.id })).toMatchObject([
+    { assigneeIds: [player.id], workout: { drills: [{ zoneIds: [12], repTarget: 50 }] } },
+  ]);
+});
