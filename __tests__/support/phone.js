@@ -73,13 +73,15 @@ export function createPhone(account, hosts) {
 
     /** Waits for an enabled control whose accessibility label, or else text, is name. Presses it. */
     async press(name) {
-      const control = await waitFor(() => {
+      function getControl() {
         const element = phone.queryByLabelText(name) ?? phone.queryByText(name);
         if (!element) throw new Error(`No element has the accessibility label or text ${name}`);
         expect(element).toBeEnabled();
         return element;
-      });
-      fireEvent.press(control);
+      }
+      await waitFor(getControl);
+      // The app can remount the control before waitFor resolves, and a press on the old one is lost.
+      fireEvent.press(getControl());
     },
 
     async openTab(title) {
