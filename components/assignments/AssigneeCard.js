@@ -5,12 +5,11 @@ import { getDrillTotals } from '../../functions/domain/progress.js';
 import { formatWorkoutProgress, STATE_LABELS } from '../../utils/assignments/labels';
 import { formatRelativeDate, formatTimeOfDay, getLocalDate } from '../../utils/dates';
 import { describeTotals } from '../../utils/format';
-import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
-import { PercentageFigure } from '../common/Figure';
 import { Pill } from '../common/Pill';
 import { CardHeading } from './CardHeading';
+import { DrillPercentages } from './DrillPercentages';
 import { RepProgressBar } from './RepProgressBar';
 
 const SHOOTING_PILL = { label: 'Shooting now', color: COLORS.primary, isLive: true };
@@ -55,21 +54,7 @@ export function AssigneeCard({ result, drills, today, onPress }) {
         }
       />
       <RepProgressBar drills={drills} drillTotals={drillTotals} color={pill.color} />
-      <View style={styles.drills}>
-        {drills.map((drill) => (
-          <View key={drill.id} style={styles.drill}>
-            <AppText
-              variant="caption"
-              color={COLORS.textSecondary}
-              numberOfLines={1}
-              style={styles.drillName}
-            >
-              {drill.name}
-            </AppText>
-            <PercentageFigure totals={getDrillTotals(drill, drillTotals)} size="sm" />
-          </View>
-        ))}
-      </View>
+      <DrillPercentages drills={drills} drillTotals={drillTotals} />
     </Card>
   );
 }
@@ -77,21 +62,4 @@ export function AssigneeCard({ result, drills, today, onPress }) {
 const styles = StyleSheet.create({
   card: { marginBottom: SPACING.md, paddingVertical: SPACING.md },
   pills: { alignItems: 'flex-end', gap: SPACING.xs },
-  drills: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-    marginTop: -SPACING.xs,
-  },
-  // Two drills share a line, unless a long name needs its own.
-  drill: {
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    gap: SPACING.xs,
-    minWidth: '46%',
-    maxWidth: '100%',
-  },
-  drillName: { flexShrink: 1 },
 });

@@ -22,15 +22,33 @@ export function AssignmentSections({ groups, pages, today, status, onStart, onOp
   const sections = Object.entries(SECTION_TITLES)
     .map(([key, title]) => ({ key, title, data: groups[key], page: pages[key] }))
     .filter((section) => section.data.length > 0);
+  const hasSeveralTeams =
+    new Set(
+      Object.values(groups)
+        .flat()
+        .map((assignment) => assignment.teamId),
+    ).size > 1;
   const isCompletedLoading = !pages.completed.records && pages.completed.status === 'loading';
 
   function renderItem({ item, index, section }) {
     if (section.key !== 'completed') {
-      return <PendingAssignmentCard assignment={item} today={today} onStart={onStart} />;
+      return (
+        <PendingAssignmentCard
+          assignment={item}
+          showsTeamName={hasSeveralTeams}
+          today={today}
+          onStart={onStart}
+        />
+      );
     }
     return (
       <CardListItem isFirst={index === 0} isLast={index === section.data.length - 1}>
-        <CompletedAssignmentRow assignment={item} today={today} onOpenSession={onOpenSession} />
+        <CompletedAssignmentRow
+          assignment={item}
+          showsTeamName={hasSeveralTeams}
+          today={today}
+          onOpenSession={onOpenSession}
+        />
       </CardListItem>
     );
   }
@@ -56,6 +74,8 @@ export function AssignmentSections({ groups, pages, today, status, onStart, onOp
           </View>
         ) : null
       }
+      // Each section's header and footer count as items.
+      initialNumToRender={16}
       stickySectionHeadersEnabled={false}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={SCREEN_PADDING}

@@ -1,16 +1,17 @@
 import { COLORS } from '../../constants/theme';
 import { sumTotals } from '../../functions/domain/totals.js';
 import { formatRelativeDate, getLocalDate } from '../../utils/dates';
-import { describeTotals } from '../../utils/format';
+import { describeTotals, formatTotals } from '../../utils/format';
 import { PercentageFigure } from '../common/Figure';
 import { IconSquare } from '../common/IconSquare';
 import { ListRow } from '../common/ListRow';
 
 /** Pressing it passes the latest linked session's id to onOpenSession, once the device has that session. */
-export function CompletedAssignmentRow({ assignment, today, onOpenSession }) {
+export function CompletedAssignmentRow({ assignment, today, showsTeamName, onOpenSession }) {
   const { workout, teamName, completedAt, drillTotals, latestSessionId } = assignment;
   const totals = sumTotals(Object.values(drillTotals));
-  const subtitle = `${formatRelativeDate(getLocalDate(completedAt), today)} · ${teamName}`;
+  const date = formatRelativeDate(getLocalDate(completedAt), today);
+  const subtitle = `${date} · ${showsTeamName ? teamName : formatTotals(totals)}`;
 
   return (
     <ListRow

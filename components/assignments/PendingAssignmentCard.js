@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { COLORS, SPACING } from '../../constants/theme';
-import { isDueToday } from '../../functions/domain/assignments.js';
+import { isDueToday, isOverdue } from '../../functions/domain/assignments.js';
 import {
   formatDueDate,
   formatWorkoutProgress,
@@ -16,12 +16,19 @@ import { DuePill } from './DuePill';
 import { RepProgressBar } from './RepProgressBar';
 import { WorkoutThumbnail } from './WorkoutThumbnail';
 
+// A longer name needs the whole row, so the due date moves from a pill to the line beneath.
+const MAX_NAME_LENGTH_BESIDE_PILL = 24;
+
 /** An assignment that the player has yet to complete. onStart receives `{ workout, assignmentId, teamId }`. */
-export function PendingAssignmentCard({ assignment, today, onStart }) {
+export function PendingAssignmentCard({ assignment, today, showsTeamName, onStart }) {
   const { workout, teamName, dueDate, state, drillTotals } = assignment;
   const isStarted = state === 'inProgress';
-  const isForToday = isDueToday(dueDate, today);
   const action = isStarted ? 'Resume' : 'Start';
+  const hasPill = workout.name.length <= MAX_NAME_LENGTH_BESIDE_PILL;
+  const showsDueDate = !hasPill || isOverdue(dueDate, today);
+  const details = [showsTeamName && teamName, showsDueDate && formatDueDate(dueDate, today)].filter(
+    Boolean,
+  );
 
   return (
     <Card style={styles.card}>
@@ -33,17 +40,19 @@ export function PendingAssignmentCard({ assignment, today, onStart }) {
             ? formatWorkoutProgress(workout.drills, drillTotals)
             : formatWorkoutSize(workout.drills)
         }
-        trailing={<DuePill dueDate={dueDate} today={today} />}
+        trailing={hasPill && <DuePill dueDate={dueDate} today={today} />}
       />
       {isStarted && <RepProgressBar drills={workout.drills} drillTotals={drillTotals} />}
-      <AppText variant="caption" color={COLORS.textSecondary}>
-        {isForToday ? teamName : `${teamName} · ${formatDueDate(dueDate, today)}`}
-      </AppText>
+      {details.length > 0 && (
+        <AppText variant="caption" color={COLORS.textSecondary}>
+          {details.join(' · ')}
+        </AppText>
+      )}
       <Button
         label={action}
         accessibilityLabel={`${action} ${workout.name}`}
         icon="play"
-        variant={isStarted || isForToday ? 'primary' : 'secondary'}
+        variant={isStarted || isDueToday(dueDate, today) ? 'primary' : 'secondary'}
         size="medium"
         onPress={() => onStart(getSessionOptions(assignment))}
       />

@@ -1,0 +1,65 @@
+import { openTeamFromHome, seedSmallTeam } from '../steps/assignments.mjs';
+
+async function launchOnDashboard(app, accountName) {
+  const { team, assignments } = await app.launch(accountName);
+  await openTeamFromHome(app, team);
+  await app.waitForText(/Due today/);
+  return assignments;
+}
+
+export const scenarios = {
+  async full(app) {
+    const assignments = await launchOnDashboard(app, 'coach');
+    await app.tap(/Due today/);
+    await app.capture('full');
+    await app.capture('drills', { scrollTo: 'end' });
+    await app.tap('Back');
+    await app.tap(assignments.overdue.workout.name);
+    await app.capture('late');
+    await app.tap('More options');
+    await app.capture('menu');
+    await app.tap('Delete assignment');
+    await app.capture('delete-dialog');
+    await app.goOffline();
+    await app.tap('Delete');
+    await app.capture('delete-offline');
+    await app.tap('Cancel');
+    await app.capture('offline');
+  },
+
+  async extreme(app) {
+    await launchOnDashboard(app, 'extremeCoach');
+    await app.tap(/Due today/);
+    await app.capture('extreme');
+  },
+
+  async empty(app, seeder) {
+    const { coach, team, player } = await seedSmallTeam(seeder);
+    const assignment = await seeder.createAssignment(team);
+    await seeder.callFunction(player, 'leaveTeam', { teamId: team.id });
+    await app.launch(coach);
+    await openTeamFromHome(app, team);
+    await app.tap(assignment.workout.name);
+    await app.capture('empty');
+    await seeder.callFunction(coach, 'deleteAssignment', { assignmentId: assignment.id });
+    await app.waitForText('This assignment no longer exists');
+    await app.capture('gone');
+  },
+
+  async loading(app) {
+    await launchOnDashboard(app, 'coach');
+    await app.hangRequests('reads:progress');
+    await app.tap(/Due today/);
+    await app.capture('loading');
+    await app.goOffline();
+    await app.capture('offline-uncached');
+  },
+
+  async error(app) {
+    await launchOnDashboard(app, 'coach');
+    await app.failRequests('reads:progress');
+    await app.tap(/Due today/);
+    await app.waitForText("Couldn't load this assignment");
+    await app.capture('error');
+  },
+};
