@@ -72,6 +72,26 @@ test('a reconnect downloads what changed', async () => {
   await expectSessionCount(device, 1);
 });
 
+test('a change arrives while the app stays open', async () => {
+  const device = await launchSyncDevice(account);
+
+  // The emulator can drop one update, so each poll writes the session again.
+  await waitUntil(async () => {
+    await createStoredSession(account, { id: `session-${account.id}` });
+    expect(device.select(selectAllSessions)).toHaveLength(1);
+  });
+});
+
+test('a return to the foreground downloads what the listener missed', async () => {
+  await createSessionUpdatedAgo(0);
+  const device = await launchSyncDevice(account);
+  await createSessionUpdatedAgo(30 * SECOND_MS);
+
+  device.appState.setState('active');
+
+  await expectSessionCount(device, 2);
+});
+
 test('a later launch reads only the newest of the sessions that it has', async () => {
   const [newestSession] = await Promise.all(
     [1, 2, 3].map((hourCount) => createSessionUpdatedAgo(hourCount * HOUR_MS)),

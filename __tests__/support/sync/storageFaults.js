@@ -2,7 +2,7 @@ import { STORAGE_KEY_PREFIX } from '../../../services/userStorage';
 
 export const CORRUPT_TEXT = '{"attempts":3,"mak';
 
-const UNSYNCED_KEY_PATTERN = /:(draft|entry|queue):/;
+const UNSYNCED_KEY_PATTERN = /:(draft|draftBackup|entry|queue):/;
 
 export function getStorageKey(userId, key) {
   return `${STORAGE_KEY_PREFIX}${userId}:${key}`;

@@ -11,7 +11,7 @@ import { testTeardown } from '../teardown';
 import { waitUntil } from '../waitUntil';
 import { waitForStorage } from './localStore';
 
-const RECONNECT_INTERVAL_MS = 5000;
+const RECONNECT_DELAYS_MS = [5000, 15_000];
 
 /** A device that runs the real store and its background work, without screens. Not launched yet. */
 export function createSyncDevice(account, options) {
@@ -19,6 +19,11 @@ export function createSyncDevice(account, options) {
   let store = null;
   let stopServices = null;
   testTeardown.addCallback(() => stopServices?.());
+
+  function reportReconnect() {
+    device.network.setConnected(false);
+    device.network.setConnected(true);
+  }
 
   return Object.assign(device, {
     userId: account.id,
@@ -46,15 +51,12 @@ export function createSyncDevice(account, options) {
     },
 
     /**
-     * Polls check as waitUntil does, and reports a reconnect whenever it stalls. The emulator can
+     * Polls check as waitUntil does, and reports a reconnect if it stalls. The emulator can
      * corrupt a stream that it writes to twice at once, and the SDK then backs off for 60 s.
      */
     async waitWithReconnects(check) {
-      const intervalId = setInterval(() => {
-        device.network.setConnected(false);
-        device.network.setConnected(true);
-      }, RECONNECT_INTERVAL_MS);
-      await waitUntil(check).finally(() => clearInterval(intervalId));
+      const timeoutIds = RECONNECT_DELAYS_MS.map((delayMs) => setTimeout(reportReconnect, delayMs));
+      await waitUntil(check).finally(() => timeoutIds.forEach(clearTimeout));
     },
 
     waitForUploads: () => device.waitWithReconnects(() => device.select(selectQueue).length === 0),
