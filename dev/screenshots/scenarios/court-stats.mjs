@@ -1,7 +1,10 @@
+import { launchWithHistory } from '../steps/history.mjs';
+
 export const scenarios = {
   async full(app) {
-    const { team } = await app.launch('player');
+    const { team } = await launchWithHistory(app, 'player');
     await app.tap('Stats');
+    await app.waitForText('Filter by team');
     await app.capture('full');
     await app.tap('Filter by team');
     await app.capture('team-sheet');
@@ -33,7 +36,7 @@ export const scenarios = {
         endedAt: seeder.getTime(-daysAgo, 18),
       })),
     );
-    await app.launch(player);
+    await launchWithHistory(app, player);
     await app.tap('Stats');
     await app.capture('low-sample');
     await app.capture('low-sample-end', { scrollTo: 'end' });
@@ -45,7 +48,7 @@ export const scenarios = {
   },
 
   async extreme(app) {
-    await app.launch('extremePlayer');
+    await launchWithHistory(app, 'extremePlayer');
     await app.tap('Stats');
     await app.capture('extreme');
     await app.capture('extreme-end', { scrollTo: 'end' });

@@ -1,3 +1,4 @@
+import { launchWithHistory } from '../steps/history.mjs';
 import { logShots } from '../steps/liveSession.mjs';
 
 const SCREENS_BY_TAB = { Home: 'home', Stats: 'court-stats', History: 'history' };
@@ -27,7 +28,7 @@ async function captureNotice(app, state, text) {
 
 export const scenarios = {
   async full(app) {
-    await app.launch('player');
+    await launchWithHistory(app, 'player');
     await app.tap('History');
     await app.capture('full');
     await app.goOffline();
@@ -51,21 +52,20 @@ export const scenarios = {
       { player, assignment, attemptLimit: 20, isOpen: true },
       { player, zoneIds: [4, 6], endedAt: seeder.getTime(-9, 18) },
     ]);
-    await app.launch(player);
+    await launchWithHistory(app, player);
     await app.tap('History');
     await app.capture('unfinished');
   },
 
   async rejected(app) {
     await app.failRequests('uploads');
-    await app.launch('player');
+    await launchWithHistory(app, 'player');
     await logSession(app);
     await captureNotice(app, 'upload-rejected', 'The server refused');
   },
 
   async storageFull(app) {
-    await app.launch('player');
-    await app.waitForText('Overall FG%');
+    await launchWithHistory(app, 'player');
     await app.setStorageFull();
     await logSession(app);
     await captureNotice(app, 'storage-full', 'storage is full');
@@ -87,7 +87,7 @@ export const scenarios = {
   },
 
   async extreme(app) {
-    await app.launch('extremePlayer');
+    await launchWithHistory(app, 'extremePlayer');
     await app.tap('History');
     await app.capture('extreme');
   },

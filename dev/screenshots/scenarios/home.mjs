@@ -1,7 +1,9 @@
+import { launchWithHistory } from '../steps/history.mjs';
+
 export const scenarios = {
   async full(app) {
-    await app.launch('player');
-    await app.waitForText('Overall FG%');
+    await launchWithHistory(app, 'player');
+    await app.waitForText('Due today');
     await app.capture('full');
     await app.goOffline();
     await app.capture('offline');
@@ -18,7 +20,7 @@ export const scenarios = {
     const team = await seeder.createTeam(await seeder.createUser());
     const player = await seeder.createPlayer(team);
     await seeder.createAssignment(team, { dueDate: seeder.getDate(0) });
-    await app.launch(player);
+    await launchWithHistory(app, player);
     await app.waitForText('Due today');
     await app.capture('new-team-player');
   },
@@ -30,14 +32,14 @@ export const scenarios = {
   },
 
   async playerCoach(app) {
-    await app.launch('playerCoach');
+    await launchWithHistory(app, 'playerCoach');
     await app.waitForText('Coaching');
     await app.capture('player-coach', { scrollTo: 'end' });
   },
 
   async extreme(app) {
-    await app.launch('extremePlayer');
-    await app.waitForText('Overall FG%');
+    await launchWithHistory(app, 'extremePlayer');
+    await app.waitForText('Due today');
     await app.capture('extreme');
     await app.capture('extreme-end', { scrollTo: 'end' });
   },

@@ -1,3 +1,5 @@
+import { launchWithHistory } from '../steps/history.mjs';
+
 async function openZone(app, zoneName) {
   await app.tap('Stats');
   await app.tap(`${zoneName},`);
@@ -6,7 +8,7 @@ async function openZone(app, zoneName) {
 
 export const scenarios = {
   async full(app) {
-    await app.launch('player');
+    await launchWithHistory(app, 'player');
     await openZone(app, 'Right wing 3');
     await app.capture('full');
     await app.capture('full-end', { scrollTo: 'end' });
@@ -15,7 +17,7 @@ export const scenarios = {
   async lowSample(app, seeder) {
     const player = await seeder.createUser();
     await seeder.createSessions([{ player, zoneTotals: { 9: { attempts: 4, makes: 1 } } }]);
-    await app.launch(player);
+    await launchWithHistory(app, player);
     await openZone(app, 'Left corner 3');
     await app.capture('low-sample');
     await app.tap('Back');
@@ -24,7 +26,7 @@ export const scenarios = {
   },
 
   async extreme(app) {
-    await app.launch('extremePlayer');
+    await launchWithHistory(app, 'extremePlayer');
     await openZone(app, 'Right corner 3');
     await app.capture('extreme');
   },
