@@ -19,8 +19,14 @@ export function DrillPercentages({ drills, drillTotals }) {
 
   return (
     <View style={styles.grid}>
-      {drills.map((drill) => (
-        <View key={drill.id} style={[styles.cell, hasTwoColumns && styles.halfCell]}>
+      {drills.map((drill, index) => (
+        <View
+          key={drill.id}
+          style={[
+            styles.cell,
+            hasTwoColumns && (index % 2 === 0 ? styles.leftCell : styles.rightCell),
+          ]}
+        >
           <AppText variant="caption" color={COLORS.textSecondary} style={styles.name}>
             {drill.name}
           </AppText>
@@ -38,7 +44,14 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginTop: -SPACING.xs,
   },
-  cell: { width: '100%', flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
-  halfCell: { width: '48%' },
-  name: { flex: 1 },
+  cell: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
+  leftCell: { width: '49%', justifyContent: 'flex-start' },
+  rightCell: { width: '49%', justifyContent: 'flex-end' },
+  name: { flexShrink: 1 },
 });

@@ -3,6 +3,7 @@ import { formatDueDate, formatWorkoutProgress } from '../../utils/assignments/la
 import { getSessionOptions } from '../../utils/assignments/playerAssignments';
 import { Card } from '../common/Card';
 import { IconSquare } from '../common/IconSquare';
+import { Pill } from '../common/Pill';
 import { Banner } from '../feedback/Banner';
 import { Skeleton } from '../feedback/Skeleton';
 import { SectionHeader } from '../layout/SectionHeader';
@@ -23,7 +24,13 @@ function TodayAssignmentCard({ assignment, today, onStart }) {
       <CardHeading
         title={workout.name}
         subtitle={subtitle}
-        trailing={<DuePill dueDate={dueDate} today={today} />}
+        trailing={
+          dueDate ? (
+            <DuePill dueDate={dueDate} today={today} />
+          ) : (
+            <Pill label={action} icon="play" />
+          )
+        }
       />
       <RepProgressBar drills={workout.drills} drillTotals={drillTotals} />
     </Card>

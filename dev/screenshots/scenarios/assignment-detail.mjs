@@ -11,10 +11,12 @@ export const scenarios = {
   async full(app) {
     const assignments = await launchOnDashboard(app, 'coach');
     await app.tap(/Due today/);
+    await app.waitForText('Not started');
     await app.capture('full');
     await app.capture('drills', { scrollTo: 'end' });
     await app.tap('Back');
     await app.tap(assignments.overdue.workout.name);
+    await app.waitForText('Late');
     await app.capture('late');
     await app.tap('More options');
     await app.capture('menu');
@@ -28,8 +30,11 @@ export const scenarios = {
   },
 
   async extreme(app) {
+    // The emulator first answers the dashboard's session queries for 100 players.
+    app.context.setDefaultTimeout(60_000);
     await launchOnDashboard(app, 'extremeCoach');
     await app.tap(/Due today/);
+    await app.waitForText('Not started');
     await app.capture('extreme');
   },
 
@@ -40,6 +45,7 @@ export const scenarios = {
     await app.launch(coach);
     await openTeamFromHome(app, team);
     await app.tap(assignment.workout.name);
+    await app.waitForText('No one has this workout');
     await app.capture('empty');
     await seeder.callFunction(coach, 'deleteAssignment', { assignmentId: assignment.id });
     await app.waitForText('This assignment no longer exists');

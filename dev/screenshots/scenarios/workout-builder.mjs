@@ -1,6 +1,16 @@
 import dayjs from 'dayjs';
 
-import { openTeamFromHome } from '../steps/assignments.mjs';
+import { openTeamFromHome, seedSmallTeam } from '../steps/assignments.mjs';
+
+const LARGEST_WORKOUT = {
+  name: 'Wednesday Morning Championship Marathons',
+  drills: Array(20).fill({
+    name: 'Movement threes off a staggered backdoor',
+    zoneIds: [9, 10, 11, 12, 13],
+    repTarget: 500,
+    makeTarget: 500,
+  }),
+};
 
 async function openBuilder(app, team) {
   await openTeamFromHome(app, team);
@@ -82,9 +92,12 @@ export const scenarios = {
     await app.capture('saving');
   },
 
-  async extreme(app) {
-    await openTeamFromHome(app, (await app.launch('extremeCoach')).team);
-    await app.tap(/Due today/);
+  async extreme(app, seeder) {
+    const { coach, team } = await seedSmallTeam(seeder);
+    await seeder.createAssignment(team, { workout: LARGEST_WORKOUT });
+    await app.launch(coach);
+    await openTeamFromHome(app, team);
+    await app.tap(LARGEST_WORKOUT.name);
     await app.tap('More options');
     await app.tap('Duplicate');
     await app.capture('extreme');
