@@ -1,5 +1,5 @@
 import { COLORS } from '../../constants/theme';
-import { formatDrillTargets } from '../../utils/session/drillText';
+import { formatDrillTargets } from '../../utils/assignments/labels';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { CardList } from '../common/CardList';

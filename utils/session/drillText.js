@@ -14,12 +14,6 @@ export function formatDrillMakes(drill, totals) {
   return drill.makeTarget === null ? makes : `${makes}, target ${drill.makeTarget}`;
 }
 
-/** Formats drill's targets: "20 shots · make 8". */
-export function formatDrillTargets({ repTarget, makeTarget }) {
-  const shots = formatQuantity(repTarget, 'shot');
-  return makeTarget === null ? shots : `${shots} · make ${makeTarget}`;
-}
-
 /** Formats zoneIds as their names, or as a count when there are too many for one line. */
 export function formatZoneNames(zoneIds) {
   if (zoneIds.length > MAX_NAMED_ZONES) return formatQuantity(zoneIds.length, 'zone');
