@@ -78,7 +78,8 @@ const styles = StyleSheet.create({
   },
   activeCell: { borderColor: COLORS.primary },
   invalidCell: { borderColor: COLORS.danger },
-  caret: { width: 2, height: SPACING.xl, backgroundColor: COLORS.primary },
+  // A vertical caret would read as the letter I.
+  caret: { width: SPACING.lg, height: 2, marginTop: SPACING.xl, backgroundColor: COLORS.primary },
   // iOS ignores touches below an opacity of 0.01. With tiny text, any tap puts the caret at its end.
   input: { opacity: 0.02, fontSize: 1, color: COLORS.transparent },
 });
