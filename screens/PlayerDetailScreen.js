@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { PlayerHeader } from '../components/coach/PlayerHeader';
 import { CardList } from '../components/common/CardList';
@@ -16,9 +16,11 @@ import { SessionRow } from '../components/session/SessionRow';
 import { PeriodChips } from '../components/stats/PeriodChips';
 import { WeakSpotCard } from '../components/stats/WeakSpotCard';
 import { UnavailableState } from '../components/team/UnavailableState';
-import { sumTotals, sumTotalsByKey } from '../functions/domain/totals.js';
+import { sumTotals } from '../functions/domain/totals.js';
 import { useCoachedPlayer } from '../hooks/coach/useCoachedPlayer';
+import { usePlayerZoneTotals } from '../hooks/coach/usePlayerZoneTotals';
 import { useConfirmedRequest } from '../hooks/useConfirmedRequest';
+import { combineResults } from '../hooks/useSubscription';
 import { useToday } from '../hooks/useToday';
 import { ROUTES } from '../navigation/routes';
 import { createRemovePlayerConfirmation } from '../utils/coach/confirmations';
@@ -30,16 +32,15 @@ const RECENT_SESSION_COUNT = 10;
 export function PlayerDetailScreen({ navigation, route }) {
   const { teamId, playerId } = route.params;
   const today = useToday();
-  const { player, sessions, missingSubject, status, retry } = useCoachedPlayer(teamId, playerId);
+  // "All time" reads every session of the player, so it waits until the coach asks for it.
+  const [period, setPeriod] = useState(PERIODS.last30Days);
+  const coachedPlayer = useCoachedPlayer(teamId, playerId);
+  const { player, recentSessions, missingSubject } = coachedPlayer;
+  const { zoneTotals, ...zoneTotalsResult } = usePlayerZoneTotals(player, period);
+  const { status, retry } = combineResults([coachedPlayer, zoneTotalsResult]);
   const { askConfirmation, dialogProps } = useConfirmedRequest();
-  const [period, setPeriod] = useState(PERIODS.allTime);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const hasMenu = Boolean(player) && !missingSubject;
-
-  const zoneTotals = useMemo(() => {
-    const periodSessions = filterSessionsByPeriod(sessions ?? [], period, today);
-    return sumTotalsByKey(periodSessions.map((session) => session.zoneTotals));
-  }, [period, sessions, today]);
 
   function openBuilder(workout) {
     navigation.navigate(ROUTES.workoutBuilder, { teamId, workout, assigneeIds: [playerId] });
@@ -59,17 +60,35 @@ export function PlayerDetailScreen({ navigation, route }) {
     },
   ];
 
-  function renderSessions() {
-    if (!sessions)
-      return (
-        <RemoteFallback
-          status={status}
-          subject="this player's shots"
-          skeleton={<Skeleton blockHeights={[44, 300]} rowCount={2} />}
-          onRetry={retry}
+  function renderFallback(skeleton) {
+    return (
+      <RemoteFallback
+        status={status}
+        subject="this player's shots"
+        skeleton={skeleton}
+        onRetry={retry}
+      />
+    );
+  }
+
+  function renderMap() {
+    if (!zoneTotals) return renderFallback(<Skeleton blockHeights={[340, 110]} />);
+    return (
+      <>
+        <HeatMap zoneTotals={zoneTotals} />
+        <HeatLegend />
+        <WeakSpotCard
+          zoneTotals={zoneTotals}
+          actionLabel="Assign"
+          onAction={(zoneId) => openBuilder(createWeakSpotWorkout(zoneId))}
         />
-      );
-    if (sessions.length === 0) {
+      </>
+    );
+  }
+
+  function renderSessions() {
+    if (!recentSessions) return renderFallback(<Skeleton blockHeights={[44, 300]} rowCount={2} />);
+    if (recentSessions.length === 0) {
       return (
         <EmptyState
           icon="basketball"
@@ -84,16 +103,10 @@ export function PlayerDetailScreen({ navigation, route }) {
       <>
         <StaleDataBanner status={status} />
         <PeriodChips value={period} onChange={setPeriod} />
-        <HeatMap zoneTotals={zoneTotals} />
-        <HeatLegend />
-        <WeakSpotCard
-          zoneTotals={zoneTotals}
-          actionLabel="Assign"
-          onAction={(zoneId) => openBuilder(createWeakSpotWorkout(zoneId))}
-        />
+        {renderMap()}
         <SectionHeader title="Recent sessions" />
         <CardList>
-          {sessions.slice(0, RECENT_SESSION_COUNT).map((session) => (
+          {recentSessions.slice(0, RECENT_SESSION_COUNT).map((session) => (
             <SessionRow key={session.id} session={session} today={today} onPress={openSession} />
           ))}
         </CardList>
@@ -120,7 +133,7 @@ export function PlayerDetailScreen({ navigation, route }) {
           {player && (
             <PlayerHeader
               player={player}
-              totals={sessions && sumTotals(Object.values(zoneTotals))}
+              totals={zoneTotals && sumTotals(Object.values(zoneTotals))}
             />
           )}
           {renderSessions()}

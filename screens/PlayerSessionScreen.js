@@ -8,6 +8,8 @@ import { SessionHeader } from '../components/session/SessionHeader';
 import { UnavailableState } from '../components/team/UnavailableState';
 import { COLORS } from '../constants/theme';
 import { useCoachedPlayer } from '../hooks/coach/useCoachedPlayer';
+import { useReadableSessions } from '../hooks/coach/useReadableSessions';
+import { combineResults } from '../hooks/useSubscription';
 import { useToday } from '../hooks/useToday';
 import { listResumedSessions } from '../utils/session/workoutResults';
 
@@ -15,13 +17,17 @@ import { listResumedSessions } from '../utils/session/workoutResults';
 export function PlayerSessionScreen({ navigation, route }) {
   const { teamId, playerId, sessionId } = route.params;
   const today = useToday();
-  const { player, sessions, missingSubject, status, retry } = useCoachedPlayer(teamId, playerId);
-  const session = sessions?.find(({ id }) => id === sessionId);
+  const coachedPlayer = useCoachedPlayer(teamId, playerId);
+  const { player, recentSessions, missingSubject } = coachedPlayer;
+  const session = recentSessions?.find(({ id }) => id === sessionId);
+  const assignmentId = session?.assignmentId;
+  const linked = useReadableSessions(assignmentId ? player : null, { assignmentId });
+  const { status, retry } = combineResults([coachedPlayer, linked]);
 
   function renderContent() {
     if (missingSubject)
       return <UnavailableState subject={missingSubject} onBack={navigation.popToTop} />;
-    if (!sessions)
+    if (!recentSessions)
       return (
         <RemoteFallback
           status={status}
@@ -48,7 +54,7 @@ export function PlayerSessionScreen({ navigation, route }) {
         <StaleDataBanner status={status} />
         <SessionBreakdown
           session={session}
-          earlierSessions={listResumedSessions(sessions, session)}
+          earlierSessions={listResumedSessions(linked.sessions ?? recentSessions, session)}
         />
       </>
     );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { ActiveAssignmentList } from '../components/coach/ActiveAssignmentList';
 import { DashboardActions } from '../components/coach/DashboardActions';
@@ -31,11 +31,15 @@ import {
 import { formatQuantity } from '../utils/format';
 import { PERIODS } from '../utils/stats/periods';
 
+// Each listed player costs up to two listeners, so a large roster loads as the coach scrolls.
+const ROSTER_PAGE_SIZE = 25;
+
 export function TeamDashboardScreen({ navigation, route }) {
   const { teamId } = route.params;
   const today = useToday();
   const coachedTeam = useCoachedTeam(teamId);
-  const teamTotals = useTeamTotals(teamId, PERIODS.last7Days);
+  const [rowCount, setRowCount] = useState(ROSTER_PAGE_SIZE);
+  const teamTotals = useTeamTotals(teamId, PERIODS.last7Days, rowCount);
   const active = useActiveAssignments(teamId);
   const { status, retry } = combineResults([coachedTeam, teamTotals, active]);
   const { team, isTeamGone } = coachedTeam;
@@ -48,6 +52,11 @@ export function TeamDashboardScreen({ navigation, route }) {
   function openRoute(routeName, params) {
     navigation.navigate(routeName, { teamId, ...params });
   }
+
+  const openPlayer = useCallback(
+    (playerId) => navigation.navigate(ROUTES.playerDetail, { teamId, playerId }),
+    [navigation, teamId],
+  );
 
   const menuActions = [
     { icon: 'chart-box-outline', label: 'Team Stats', onPress: () => openRoute(ROUTES.teamStats) },
@@ -68,14 +77,15 @@ export function TeamDashboardScreen({ navigation, route }) {
     const hasPlayers = players.length > 0;
     return (
       <VirtualizedCardList
-        items={players}
+        items={players.slice(0, rowCount)}
         getKey={(player) => player.userId}
+        onEndReached={() => setRowCount(rowCount + ROSTER_PAGE_SIZE)}
         renderRow={(player) => (
           <RosterRow
             player={player}
-            totalsByPlayerId={totalsByPlayerId}
+            {...totalsByPlayerId[player.userId]}
             counts={active.countsByPlayerId.get(player.userId)}
-            onPress={(playerId) => openRoute(ROUTES.playerDetail, { playerId })}
+            onPress={openPlayer}
           />
         )}
       >

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { RankingRow } from '../components/coach/RankingRow';
 import { PercentageFigure } from '../components/common/Figure';
@@ -36,10 +36,7 @@ export function TeamStatsScreen({ navigation, route }) {
   const [metric, setMetric] = useState(RANKING_METRICS.attempts);
   const { teamName, isTeamGone } = useCoachedTeam(teamId);
   const { players, sessions, totalsByPlayerId, status, retry } = useTeamTotals(teamId, period);
-  const zoneTotals = useMemo(
-    () => sumTotalsByKey((sessions ?? []).map((session) => session.zoneTotals)),
-    [sessions],
-  );
+  const zoneTotals = sumTotalsByKey((sessions ?? []).map((session) => session.zoneTotals));
   const hasShots = sessions?.length > 0;
   const header = <NavigationBar title={teamName} onBack={navigation.goBack} />;
 

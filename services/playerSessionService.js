@@ -1,4 +1,4 @@
-import { collection, orderBy, query, Timestamp, where } from 'firebase/firestore';
+import { collection, limit, orderBy, query, Timestamp, where } from 'firebase/firestore';
 import { z } from 'zod';
 
 import { drillsSchema } from '../functions/domain/schemas.js';
@@ -19,21 +19,25 @@ function parseDrillFields(session) {
   };
 }
 
+function createRangeConstraints({ assignmentId, maxCount, startTime }) {
+  if (assignmentId) return [where('assignmentId', '==', assignmentId)];
+  return [
+    orderBy('startedAt', 'desc'),
+    maxCount ? limit(maxCount) : where('startedAt', '>=', Timestamp.fromMillis(startTime)),
+  ];
+}
+
 /**
- * Reports playerId's finished sessions that started at or after startTime. teamId selects that team's
- * assigned sessions, or free sessions when null: the rules allow a coach only these two queries.
+ * Reports playerId's finished sessions in range: `{ startTime }`, the newest `{ maxCount }`, or
+ * `{ assignmentId }`. teamId selects that team's assigned sessions, or free sessions when null: the
+ * rules allow a coach only these two queries.
  */
-export function subscribeToPlayerSessions(
-  { firestore },
-  { playerId, teamId, startTime },
-  observer,
-) {
+export function subscribeToPlayerSessions({ firestore }, { playerId, teamId, range }, observer) {
   const sessionsQuery = query(
     collection(firestore, 'sessions'),
     where('userId', '==', playerId),
     where('teamId', '==', teamId),
-    where('startedAt', '>=', Timestamp.fromMillis(startTime)),
-    orderBy('startedAt', 'desc'),
+    ...createRangeConstraints(range),
   );
   return subscribeToQuery(sessionsQuery, {
     ...observer,

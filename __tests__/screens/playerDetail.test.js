@@ -1,4 +1,6 @@
+import { getDayStartTime } from '../../utils/dates';
 import { readCollection, readDocument, updateDocument } from '../support/admin';
+import { getRelativeDate } from '../support/assignments';
 import { launchOnPlayerDetail } from '../support/coach';
 import {
   createAccount,
@@ -28,6 +30,45 @@ test("a sharing player's map leaves out another team's assigned work", async () 
   const phone = await launchOnPlayerDetail(team, player);
 
   expect(await phone.findByLabelText(SHARED_ZONE_LABEL)).toBeOnTheScreen();
+});
+
+describe('a session from before the last 30 days', () => {
+  let phone;
+
+  beforeEach(async () => {
+    await createStoredSession(player, {
+      startedAt: getDayStartTime(getRelativeDate(-30)),
+      zoneTotals: { 12: { attempts: 8, makes: 8 } },
+    });
+    phone = await launchOnPlayerDetail(team, player);
+  });
+
+  test('is not on the map at first', async () => {
+    expect(await phone.findByLabelText(SHARED_ZONE_LABEL)).toBeOnTheScreen();
+  });
+
+  test('is on the map for all time', async () => {
+    await phone.press('All time');
+
+    expect(await phone.findByLabelText('Right wing 3, 16 of 40, 40.0%')).toBeOnTheScreen();
+  });
+
+  test('is among the recent sessions', async () => {
+    expect(await phone.findByLabelText(/^Free session, .*, 8 of 8, /)).toBeOnTheScreen();
+  });
+});
+
+test('a resumed session counts earlier sessions that are no longer recent', async () => {
+  const assignment = await createAssignment(team);
+  for (let dayOffset = -19; dayOffset <= 0; dayOffset += 1) {
+    const startedAt = getDayStartTime(getRelativeDate(dayOffset));
+    const zoneTotals = { 9: { attempts: 1, makes: 1 } };
+    await createStoredSession(player, { assignment, startedAt, zoneTotals });
+  }
+  const phone = await launchOnPlayerDetail(team, player);
+  await phone.press(/^Corner work, Today/);
+
+  expect(await phone.findByLabelText(/^Corner threes, rep target met/)).toBeOnTheScreen();
 });
 
 test('opens a recent session read-only', async () => {

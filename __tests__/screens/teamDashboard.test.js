@@ -1,7 +1,8 @@
 import { fireEvent } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 
 import { getDayStartTime } from '../../utils/dates';
-import { readDocument } from '../support/admin';
+import { readDocument, writeDocument } from '../support/admin';
 import { createTeamWithPlayer, getRelativeDate, recordProgress } from '../support/assignments';
 import { launchOnDashboard } from '../support/coach';
 import { createAssignment, createPlayer, createStoredSession } from '../support/fixtures';
@@ -10,6 +11,13 @@ import { waitUntil } from '../support/waitUntil';
 function createFreeSession(player, dayOffset, totals) {
   const startedAt = getDayStartTime(getRelativeDate(dayOffset));
   return createStoredSession(player, { startedAt, zoneTotals: { 9: totals } });
+}
+
+/** Puts a player who has no account on team's roster. */
+function writeMembership(team, fields) {
+  const userId = randomUUID();
+  const membership = { teamId: team.id, userId, role: 'player', status: 'active', ...fields };
+  return writeDocument(`memberships/${team.id}_${userId}`, membership);
 }
 
 describe('a team with sessions', () => {
@@ -87,6 +95,50 @@ describe('a team with sessions', () => {
     await phone.press('Team Stats');
     await phone.press('30 days');
     fireEvent.press(await phone.findByRole('radio', { name: 'FG%' }));
+
+    expect(await phone.findByLabelText('Rank 1, Maya Chen, 9 of 20, 45.0%')).toBeOnTheScreen();
+  });
+});
+
+test("a roster row keeps its figures while a new player's sessions are unknown", async () => {
+  const { team, player } = await createTeamWithPlayer();
+  await recordProgress(player, await createAssignment(team), { attempts: 20, makes: 9 });
+  const rowLabel = 'Maya Chen, 20 shots · 1/1 done, 45.0%';
+  const phone = await launchOnDashboard(team);
+  await phone.findByLabelText(rowLabel);
+
+  // Without a profile, the rules deny this player's free sessions.
+  await writeMembership(team, { displayName: 'Lena Kim', shareFreeSessions: true });
+  await phone.findByLabelText('Lena Kim');
+
+  expect(phone.getByLabelText(rowLabel)).toBeOnTheScreen();
+});
+
+describe('a team whose only shooter is 26th on the roster', () => {
+  let team;
+
+  beforeAll(async () => {
+    const fixture = await createTeamWithPlayer();
+    team = fixture.team;
+    await recordProgress(fixture.player, await createAssignment(team), { attempts: 20, makes: 9 });
+    for (let number = 1; number <= 25; number += 1) {
+      await writeMembership(team, { displayName: `Alex ${number}` });
+    }
+  });
+
+  test('has no team total until the roster is scrolled', async () => {
+    const phone = await launchOnDashboard(team);
+    const row = await phone.findByLabelText('Alex 1, No assigned shots');
+    expect(phone.getByText('Heat map and ranking')).toBeOnTheScreen();
+
+    fireEvent(row, 'endReached');
+
+    expect(await phone.findByText('45.0% on 20 shots in 7 days')).toBeOnTheScreen();
+  });
+
+  test('has that player in its Team Stats', async () => {
+    const phone = await launchOnDashboard(team);
+    await phone.press('Team Stats');
 
     expect(await phone.findByLabelText('Rank 1, Maya Chen, 9 of 20, 45.0%')).toBeOnTheScreen();
   });

@@ -8,7 +8,7 @@ const USER_ID = 'user-1';
 export const SUBSCRIPTION_KEY = 'roster';
 
 /** The real store with one subscription, whose observer the test calls. It needs Jest's fake timers. */
-export function createSubscriptionStore({ isCached = true } = {}) {
+export function createSubscriptionStore({ isCached = true, isBatched } = {}) {
   const storage = createMemoryStorage();
   const store = createUserStore({ storage, clock: createFakeClock(), firebase: {} }, USER_ID);
   const unsubscribe = jest.fn();
@@ -18,6 +18,7 @@ export function createSubscriptionStore({ isCached = true } = {}) {
     storage,
     userStorage: createUserStorage(storage, USER_ID),
     dispatch: store.dispatch,
+    subscribeToStore: store.subscribe,
     subscribe,
     unsubscribe,
     getObserver: () => subscribe.mock.lastCall[1],
@@ -25,7 +26,7 @@ export function createSubscriptionStore({ isCached = true } = {}) {
 
     /** Resolves to the release function, once the cache has been read. */
     async retain() {
-      const subscription = { key: SUBSCRIPTION_KEY, isCached, subscribe };
+      const subscription = { key: SUBSCRIPTION_KEY, isCached, isBatched, subscribe };
       const release = store.dispatch(retainSubscription(subscription));
       await jest.advanceTimersByTimeAsync(0);
       return release;

@@ -1,4 +1,5 @@
-import { EMPTY_TOTALS } from '../../functions/domain/totals.js';
+import { memo } from 'react';
+
 import { formatPercentage, formatQuantity } from '../../utils/format';
 import { Avatar } from '../common/Avatar';
 import { PercentageFigure } from '../common/Figure';
@@ -9,9 +10,9 @@ function formatVolume(player, totals) {
   return player.shareFreeSessions ? 'No shots' : 'No assigned shots';
 }
 
-/** totalsByPlayerId is undefined until known, and counts is undefined when nothing is assigned. */
-export function RosterRow({ player, totalsByPlayerId, counts, onPress }) {
-  const totals = totalsByPlayerId && (totalsByPlayerId[player.userId] ?? EMPTY_TOTALS);
+/** attempts and makes are undefined until known, and counts is undefined when nothing is assigned. */
+export const RosterRow = memo(function RosterRow({ player, attempts, makes, counts, onPress }) {
+  const totals = attempts === undefined ? undefined : { attempts, makes };
   const subtitle = [
     totals && formatVolume(player, totals),
     counts && `${counts.completedCount}/${counts.assignedCount} done`,
@@ -31,4 +32,4 @@ export function RosterRow({ player, totalsByPlayerId, counts, onPress }) {
       onPress={() => onPress(player.userId)}
     />
   );
-}
+});

@@ -5,7 +5,7 @@ import { CardListItem } from '../common/CardList';
 import { SCREEN_PADDING } from './Screen';
 
 /** A screen's content: children, followed by a card with renderRow(item) for each of items. */
-export function VirtualizedCardList({ items, getKey, renderRow, children }) {
+export function VirtualizedCardList({ items, getKey, renderRow, onEndReached, children }) {
   return (
     <FlatList
       data={items}
@@ -16,6 +16,8 @@ export function VirtualizedCardList({ items, getKey, renderRow, children }) {
         </CardListItem>
       )}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
       windowSize={5}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={SCREEN_PADDING}

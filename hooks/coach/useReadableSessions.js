@@ -1,26 +1,20 @@
 import { useMemo } from 'react';
 
 import { createPlayerSessionSubscriptions } from '../../store/teams/teamSubscriptions';
-import { getPeriodStartTime } from '../../utils/dates';
-import { filterSessionsByPeriod } from '../../utils/stats/periods';
 import { useSubscriptions } from '../useSubscription';
-import { useToday } from '../useToday';
 
 /**
- * Returns `{ sessions, status, retry }` with the finished sessions of players (memberships) in period
- * that their coach may read. sessions is undefined until players and all their sessions are known.
+ * Returns `{ sessions, status, retry }` with the finished sessions of player (a membership) in range
+ * that their coach may read, newest first. sessions is undefined until known, and without player.
  */
-export function useReadableSessions(players, period) {
-  const today = useToday();
-  const startTime = period.dayCount === null ? 0 : getPeriodStartTime(today, period.dayCount);
+export function useReadableSessions(player, range) {
   const { dataList, status, retry } = useSubscriptions(
-    (players ?? []).flatMap((player) => createPlayerSessionSubscriptions(player, startTime)),
+    player ? createPlayerSessionSubscriptions(player, range) : [],
   );
-  const isLoaded = players !== undefined && !dataList.includes(undefined);
 
-  const sessions = useMemo(
-    () => (isLoaded ? filterSessionsByPeriod(dataList.flat(), period, today) : undefined),
-    [dataList, isLoaded, period, today],
-  );
+  const sessions = useMemo(() => {
+    if (dataList.length === 0 || dataList.includes(undefined)) return undefined;
+    return dataList.flat().sort((first, second) => second.startedAt - first.startedAt);
+  }, [dataList]);
   return { sessions, status, retry };
 }

@@ -1,3 +1,5 @@
+import { SHOULD_AUTOBATCH } from '@reduxjs/toolkit';
+
 import { readCache, removeCache, writeCache } from '../../services/cacheStorage';
 import { calculateBackoffDelay } from '../../utils/backoff';
 import {
@@ -22,15 +24,20 @@ const FIRST_SNAPSHOT_TIMEOUT_MS = 12_000;
  * subscription has these fields:
  * - key: identifies the query and its arguments, such as `roster:${teamId}`
  * - isCached: whether the data is stored on the device for offline launches
+ * - isBatched: whether its changes may wait for the next frame, for a screen that opens many
  * - subscribe({ firestore, userId }, observer): starts the listener, returns an unsubscribe function
  */
-export function openSubscription({ key, isCached, subscribe }) {
+export function openSubscription({ key, isCached, isBatched = false, subscribe }) {
   return (dispatch, getState, { firebase, userId, userStorage }) => {
     let unsubscribe = null;
     let timeoutId = null;
     let failureCount = 0;
     let isClosed = false;
     let cachedJson;
+
+    function dispatchChange(action) {
+      dispatch({ ...action, meta: { [SHOULD_AUTOBATCH]: isBatched } });
+    }
 
     function scheduleTimeout(callback, delayMs) {
       clearTimeout(timeoutId);
@@ -52,14 +59,14 @@ export function openSubscription({ key, isCached, subscribe }) {
     }
 
     function scheduleDisconnection(delayMs) {
-      scheduleTimeout(() => dispatch(subscriptionDisconnected({ key })), delayMs);
+      scheduleTimeout(() => dispatchChange(subscriptionDisconnected({ key })), delayMs);
     }
 
     const observer = {
       onData(data) {
         clearTimeout(timeoutId);
         failureCount = 0;
-        dispatch(subscriptionUpdated({ key, data }));
+        dispatchChange(subscriptionUpdated({ key, data }));
         updateCache(data);
       },
       onStale() {
@@ -68,7 +75,7 @@ export function openSubscription({ key, isCached, subscribe }) {
       onError(error) {
         failureCount += 1;
         scheduleTimeout(startListener, calculateBackoffDelay(failureCount));
-        dispatch(subscriptionFailed({ key, errorCode: error.code }));
+        dispatchChange(subscriptionFailed({ key, errorCode: error.code }));
         if (error.code === 'permission-denied') discardCache();
       },
     };
@@ -88,7 +95,7 @@ export function openSubscription({ key, isCached, subscribe }) {
       const cachedData = isCached ? await readCache(userStorage, key) : undefined;
       if (isClosed) return;
       cachedJson = JSON.stringify(cachedData);
-      dispatch(subscriptionOpened({ key, cachedData }));
+      dispatchChange(subscriptionOpened({ key, cachedData }));
       startListener();
     }
 
@@ -96,18 +103,18 @@ export function openSubscription({ key, isCached, subscribe }) {
 
     return {
       applyConfirmedWrite(data) {
-        dispatch(subscriptionWriteConfirmed({ key, data }));
+        dispatchChange(subscriptionWriteConfirmed({ key, data }));
         updateCache(data);
       },
       retry() {
         if (failureCount === 0) return;
-        dispatch(subscriptionRetried({ key }));
+        dispatchChange(subscriptionRetried({ key }));
         startListener();
       },
       close() {
         isClosed = true;
         stopListener();
-        dispatch(subscriptionClosed({ key }));
+        dispatchChange(subscriptionClosed({ key }));
       },
     };
   };

@@ -19,17 +19,19 @@ export function createEventsSubscription(teamId) {
 }
 
 /**
- * Returns the subscriptions to the sessions that a coach may read, for a player's membership.
+ * Returns the subscriptions to the sessions in range that a coach may read, for a player's membership.
  * They are never stored on the coach's device, because the player can withdraw access at any time.
  */
-export function createPlayerSessionSubscriptions(membership, startTime) {
+export function createPlayerSessionSubscriptions(membership, range) {
   const playerId = membership.userId;
   const teamIds = membership.shareFreeSessions ? [membership.teamId, null] : [membership.teamId];
   return teamIds.map((teamId) => ({
-    key: `playerSessions:${playerId}:${teamId}:${startTime}`,
+    key: `playerSessions:${playerId}:${teamId}:${JSON.stringify(range)}`,
+    playerId,
     isCached: false,
+    isBatched: true,
     subscribe: (context, observer) =>
-      subscribeToPlayerSessions(context, { playerId, teamId, startTime }, observer),
+      subscribeToPlayerSessions(context, { playerId, teamId, range }, observer),
   }));
 }
 

@@ -1,4 +1,4 @@
-import { addDays, getDayStartTime } from '../dates';
+import { addDays, getDayStartTime, getPeriodStartTime } from '../dates';
 
 /** dayCount is the number of local calendar days, today included, or null for no limit. */
 export const PERIODS = {
@@ -6,6 +6,11 @@ export const PERIODS = {
   last7Days: { id: 'last7Days', label: '7 days', dayCount: 7 },
   last30Days: { id: 'last30Days', label: '30 days', dayCount: 30 },
 };
+
+/** Returns the `{ startTime }` from which to query the sessions of period. */
+export function getPeriodRange({ dayCount }, today) {
+  return { startTime: dayCount === null ? 0 : getPeriodStartTime(today, dayCount) };
+}
 
 /** Returns the sessions that started in the dayCount local days that begin with startDate. */
 export function filterSessionsByDays(sessions, startDate, dayCount) {

@@ -37,7 +37,7 @@ export const scenarios = {
 
   async extreme(app) {
     await launchOnDashboard(app, 'extremeCoach');
-    await app.waitForText(/in 7 days/);
+    await app.waitForText(/^Walk-on \d+, No assigned shots/);
     await app.capture('extreme');
     await app.capture('extreme-roster', { scrollTo: 'Roster' });
   },
