@@ -1,5 +1,6 @@
 import { onAuthStateChanged, signInWithCredential, signOut } from 'firebase/auth';
 
+import { rejectAfterTimeout } from '../utils/timeout';
 import { STORAGE_KEY_PREFIX } from './userStorage';
 
 const CURRENT_USER_ID_KEY = `${STORAGE_KEY_PREFIX}currentUserId`;
@@ -50,10 +51,6 @@ export async function endAuthSession(auth, signInProvider) {
 
 /** Resolves when the revocation succeeds, fails or times out, so that it cannot block a deletion. */
 export async function revokeProviderAccess(auth, signInProvider) {
-  let timeoutId;
-  const timeout = new Promise((resolve) => {
-    timeoutId = setTimeout(resolve, REVOCATION_TIMEOUT_MS);
-  });
-  await Promise.race([signInProvider.revokeAccess(auth).catch(() => {}), timeout]);
-  clearTimeout(timeoutId);
+  const revocation = signInProvider.revokeAccess(auth);
+  await rejectAfterTimeout(revocation, REVOCATION_TIMEOUT_MS).catch(() => {});
 }

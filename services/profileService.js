@@ -1,11 +1,13 @@
 import { doc, runTransaction, serverTimestamp } from 'firebase/firestore';
 
+import { rejectAfterTimeout } from '../utils/timeout';
 import { convertDocument, subscribeToDocument } from './firestoreListeners';
 
 // Profiles are written in transactions. A plain write never rejects offline: it stays pending and
-// commits later, after the user has been told that it failed. A transaction's request times out
-// after 15 s, so two attempts end in about the time that a callable does.
+// commits later, after the user has been told that it failed.
 const TRANSACTION_OPTIONS = { maxAttempts: 2 };
+// On a silent network, the SDK waits for a transaction's request without limit.
+const WRITE_TIMEOUT_MS = 20_000;
 
 export function subscribeToProfile({ firestore, userId }, observer) {
   return subscribeToDocument(doc(firestore, 'users', userId), observer);
@@ -17,9 +19,12 @@ export function subscribeToProfile({ firestore, userId }, observer) {
  */
 export function writeProfile(firestore, userId, changes) {
   const reference = doc(firestore, 'users', userId);
+  let isAbandoned = false;
 
   async function applyChanges(transaction) {
     const snapshot = await transaction.get(reference);
+    if (isAbandoned) throw new Error('The profile write timed out before its commit');
+
     if (snapshot.exists()) {
       transaction.update(reference, changes);
       return { ...convertDocument(snapshot), ...changes };
@@ -30,5 +35,8 @@ export function writeProfile(firestore, userId, changes) {
     return { id: userId, ...fields };
   }
 
-  return runTransaction(firestore, applyChanges, TRANSACTION_OPTIONS);
+  const write = runTransaction(firestore, applyChanges, TRANSACTION_OPTIONS);
+  return rejectAfterTimeout(write, WRITE_TIMEOUT_MS).finally(() => {
+    isAbandoned = true;
+  });
 }

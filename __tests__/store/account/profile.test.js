@@ -38,3 +38,14 @@ test('shows a confirmed change while the listener is disconnected', async () => 
 
   expect(device.select(selectProfile).shareFreeSessions).toBe(true);
 });
+
+test('fails a save that has no answer after 20 seconds', async () => {
+  const device = await launchDeviceWithProfile(await createAccount());
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+
+  const save = device.dispatch(saveProfile({ shareFreeSessions: true }));
+  jest.advanceTimersByTime(20_000);
+  jest.useRealTimers();
+
+  await expect(save).rejects.toThrow('did not settle within 20000 ms');
+});
