@@ -16,6 +16,14 @@ const DEFAULT_VARIABLES = {
   EXPO_PUBLIC_USE_RN_FETCH: '1',
 };
 
+// The emulators close an idle connection after 5 s. If loading a test file blocks the event loop for
+// that long, a pooled connection is reused before Node sees it close, and the request fails.
+function fetchWithoutKeepAlive(input, options) {
+  const request = new Request(input, options);
+  request.headers.set('Connection', 'close');
+  return fetch(request);
+}
+
 module.exports = class EmulatorTestEnvironment extends TestEnvironment {
   // Not in setup(), which runs after the preset's setup files have read the variables.
   constructor(config, context) {
@@ -23,6 +31,7 @@ module.exports = class EmulatorTestEnvironment extends TestEnvironment {
     for (const [name, value] of Object.entries(DEFAULT_VARIABLES)) {
       this.global.process.env[name] ??= value;
     }
+    this.global.fetch = fetchWithoutKeepAlive;
     // A test sees a copy of process.env, and Date reads TZ only from the original.
     this.global.setProcessTimeZone = (timeZone) => {
       process.env.TZ = timeZone;

@@ -4,7 +4,7 @@ import { chooseZone, logShot } from '../../../store/liveSession/loggingThunks';
 
 // store is a local store or a sync device.
 
-export const TOP_THREE_ZONE_ID = 11;
+const TOP_THREE_ZONE_ID = 11;
 
 /** Returns an assignment that exists only on the device. Its drills are `drill-1`, `drill-2`, ... */
 export function createLocalAssignment(drillFields = [{}]) {
