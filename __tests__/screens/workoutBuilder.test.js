@@ -142,7 +142,7 @@ test('asks before leaving, and keeps the form on "Keep editing"', async () => {
 
   await pressAll(['Close', 'Keep editing']);
 
-  expect(phone.getByLabelText('Workout name')).toHaveDisplayValue('Friday shooting');
+  expect(await phone.findByLabelText('Workout name')).toHaveDisplayValue('Friday shooting');
 });
 
 test('keeps the form after a failed save', async () => {
