@@ -63,8 +63,8 @@ export async function joinTeam(context, request) {
     assertCanJoin(team, membership);
     await assertBelowMembershipLimit(scope);
     await assertBelowPlayerLimit(scope, team.id);
-    const isFormerMember = membership.exists;
-    const enrollments = await readEnrollments(scope, { teamId: team.id, isFormerMember });
+    const formerAssignmentIds = membership.get('formerAssignmentIds') ?? [];
+    const enrollments = await readEnrollments(scope, { teamId: team.id, formerAssignmentIds });
 
     writeLock(scope, getTeamReference(firestore, team.id));
     writeMembership(scope, { team, role: 'player', profile });

@@ -27,13 +27,20 @@ function groupSessionsByAssignmentId(sessions) {
   return groups;
 }
 
+/** A session can name any assignment, so it counts only if the caller was an assignee. */
+async function readFormerSessions({ firestore, transaction, userId }, teamId, formerAssignmentIds) {
+  if (formerAssignmentIds.length === 0) return [];
+  const assignmentIds = new Set(formerAssignmentIds);
+  const snapshot = await transaction.get(queryTeamSessions(firestore, teamId, userId));
+  return parseSessions(snapshot).filter((session) => assignmentIds.has(session.assignmentId));
+}
+
 /**
  * Returns `{ assignment, sessions }` for each assignment that the caller receives by joining teamId:
- * those still open to all players, and those that the caller worked on during an earlier membership.
+ * those still open to all players, and those of formerAssignmentIds that the caller has sessions for.
  */
-export async function readEnrollments(scope, { teamId, isFormerMember }) {
-  const sessionsQuery = queryTeamSessions(scope.firestore, teamId, scope.userId);
-  const sessions = isFormerMember ? parseSessions(await scope.transaction.get(sessionsQuery)) : [];
+export async function readEnrollments(scope, { teamId, formerAssignmentIds }) {
+  const sessions = await readFormerSessions(scope, teamId, formerAssignmentIds);
   const sessionGroups = groupSessionsByAssignmentId(sessions);
   const openAssignmentIds = await findOpenAssignmentIds(scope, teamId);
   const assignmentIds = new Set([...openAssignmentIds, ...sessionGroups.keys()]);

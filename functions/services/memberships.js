@@ -93,6 +93,12 @@ export async function removePlayerPage(scope, { teamId, playerId, removedAt }) {
     transaction.update(assignment.ref, { assigneeIds: FieldValue.arrayRemove(playerId) });
     transaction.delete(getProgressReference(firestore, assignment.id, playerId));
   });
+  // readEnrollments restores only these assignments if the player rejoins.
+  if (!assignments.empty) {
+    transaction.update(membership.ref, {
+      formerAssignmentIds: FieldValue.arrayUnion(...assignments.docs.map(({ id }) => id)),
+    });
+  }
   if (isFullPage(events) || isFullPage(assignments)) return true;
 
   writeLock(scope, team.ref);

@@ -212,6 +212,26 @@ describe('rejoining', () => {
     expect(await readProgress(assignment, playerId)).toEqual({ ...progress, state: 'completed' });
   });
 
+  test('work that uploads after the player left counts once they rejoin', async () => {
+    const assignment = await createAssignment(team, { assigneeIds: [playerId] });
+    await leaveTeam(playerId, team);
+    await uploadSession(playerId, { assignment });
+
+    await joinTeam(playerId, team);
+
+    expect(await readProgress(assignment, playerId)).toMatchObject({ state: 'completed' });
+  });
+
+  test("a session that names a teammate's assignment does not enroll the player in it", async () => {
+    const assignment = await createAssignment(team, { assigneeIds: [await createPlayer(team)] });
+    await uploadSession(playerId, { assignment });
+
+    await leaveTeam(playerId, team);
+    await joinTeam(playerId, team);
+
+    expect(await readProgress(assignment, playerId)).toBeNull();
+  });
+
   test("a session that names another team's assignment does not enroll the player in it", async () => {
     const otherAssignment = await createAssignment(await createTeam());
     await uploadSession(playerId, { assignment: otherAssignment, teamId: team.id });
