@@ -3,8 +3,8 @@ import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 /**
- * Intercepts every way of leaving the screen while hasUnsavedInput. Show a dialog while
- * isConfirming, and call disableGuard before navigating away after a successful save.
+ * Intercepts every way of leaving the screen while hasUnsavedInput. dialogProps is for
+ * DiscardChangesDialog, or null while it is closed. After a save, call disableGuard before leaving.
  */
 export function useDiscardGuard(hasUnsavedInput) {
   const navigation = useNavigation();
@@ -17,13 +17,16 @@ export function useDiscardGuard(hasUnsavedInput) {
     else setBlockedAction(action);
   });
 
+  function confirmDiscard() {
+    setBlockedAction(null);
+    navigation.dispatch(blockedAction);
+  }
+
   return {
-    isConfirming: blockedAction !== null,
-    confirmDiscard() {
-      setBlockedAction(null);
-      navigation.dispatch(blockedAction);
+    dialogProps: blockedAction && {
+      onConfirm: confirmDiscard,
+      onCancel: () => setBlockedAction(null),
     },
-    cancelDiscard: () => setBlockedAction(null),
     disableGuard() {
       isDisabledRef.current = true;
     },

@@ -4,12 +4,12 @@ import { NamePreview } from '../components/account/NamePreview';
 import { Button } from '../components/common/Button';
 import { FactList } from '../components/common/FactList';
 import { RequestErrorBanner } from '../components/feedback/RequestErrorBanner';
+import { DiscardChangesDialog } from '../components/form/DiscardChangesDialog';
 import { TextField } from '../components/form/TextField';
 import { NavigationBar } from '../components/layout/NavigationBar';
 import { Screen } from '../components/layout/Screen';
 import { ScreenTitle } from '../components/layout/ScreenTitle';
 import { SectionLabel } from '../components/layout/SectionHeader';
-import { ConfirmDialog } from '../components/overlay/ConfirmDialog';
 import { COLORS, SPACING } from '../constants/theme';
 import {
   MAX_TEAM_NAME_LENGTH,
@@ -81,16 +81,11 @@ export function CreateTeamScreen({ navigation }) {
       />
       <SectionLabel title="What's next" />
       <FactList facts={NEXT_STEPS} />
-      {guard.isConfirming && (
-        <ConfirmDialog
-          icon="pencil-off-outline"
+      {guard.dialogProps && (
+        <DiscardChangesDialog
           title="Discard team?"
           message="The team hasn't been created yet, so its name won't be kept."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
-          onConfirm={guard.confirmDiscard}
-          onCancel={guard.cancelDiscard}
+          {...guard.dialogProps}
         />
       )}
     </Screen>

@@ -1,10 +1,10 @@
 import { ProfileFields } from '../components/account/ProfileFields';
 import { Button } from '../components/common/Button';
 import { RequestErrorBanner } from '../components/feedback/RequestErrorBanner';
+import { DiscardChangesDialog } from '../components/form/DiscardChangesDialog';
 import { NavigationBar } from '../components/layout/NavigationBar';
 import { Screen } from '../components/layout/Screen';
 import { ScreenTitle } from '../components/layout/ScreenTitle';
-import { ConfirmDialog } from '../components/overlay/ConfirmDialog';
 import { useToast } from '../contexts/ToastContext';
 import { useProfileForm } from '../hooks/account/useProfileForm';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
@@ -38,16 +38,10 @@ export function EditProfileScreen({ navigation }) {
         onSubmitName={form.focusEmail}
         onSubmitEmail={form.submit}
       />
-      {guard.isConfirming && (
-        <ConfirmDialog
-          icon="pencil-off-outline"
-          title="Discard changes?"
+      {guard.dialogProps && (
+        <DiscardChangesDialog
           message="Your edits to your name and e-mail haven't been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
-          onConfirm={guard.confirmDiscard}
-          onCancel={guard.cancelDiscard}
+          {...guard.dialogProps}
         />
       )}
     </Screen>

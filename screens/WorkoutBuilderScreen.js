@@ -1,10 +1,10 @@
 import { useRef } from 'react';
 
+import { DiscardChangesDialog } from '../components/form/DiscardChangesDialog';
 import { TextField } from '../components/form/TextField';
 import { NavigationBar } from '../components/layout/NavigationBar';
 import { Screen } from '../components/layout/Screen';
 import { SectionHeader } from '../components/layout/SectionHeader';
-import { ConfirmDialog } from '../components/overlay/ConfirmDialog';
 import { UnavailableState } from '../components/team/UnavailableState';
 import { AssigneesField } from '../components/workoutBuilder/AssigneesField';
 import { DrillsField } from '../components/workoutBuilder/DrillsField';
@@ -95,16 +95,12 @@ export function WorkoutBuilderScreen({ navigation, route }) {
         assignedDates={saving.assignedDates}
         onExpand={scrollToEnd}
       />
-      {guard.isConfirming && (
-        <ConfirmDialog
+      {guard.dialogProps && (
+        <DiscardChangesDialog
           icon="trash-can-outline"
           title="Discard workout?"
           message={getDiscardMessage(saving)}
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
-          onConfirm={guard.confirmDiscard}
-          onCancel={guard.cancelDiscard}
+          {...guard.dialogProps}
         />
       )}
     </Screen>

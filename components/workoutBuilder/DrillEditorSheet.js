@@ -13,10 +13,10 @@ import {
 } from '../../utils/workoutBuilder/drillForm';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { DiscardChangesDialog } from '../form/DiscardChangesDialog';
 import { FieldError } from '../form/FieldError';
 import { TextField } from '../form/TextField';
 import { BottomSheet } from '../overlay/BottomSheet';
-import { ConfirmDialog } from '../overlay/ConfirmDialog';
 import { ZonePicker } from './ZonePicker';
 
 const MAX_NAMED_ZONES = 3;
@@ -98,13 +98,8 @@ export function DrillEditorSheet({ title, drill, onSave, onDismiss }) {
         </View>
       </BottomSheet>
       {isConfirmingDiscard && (
-        <ConfirmDialog
-          icon="pencil-off-outline"
-          title="Discard changes?"
+        <DiscardChangesDialog
           message="What you entered for this drill will be lost."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
           onConfirm={onDismiss}
           onCancel={() => setIsConfirmingDiscard(false)}
         />
