@@ -1,10 +1,9 @@
 import { StyleSheet } from 'react-native';
 
 import { NamePreview } from '../components/account/NamePreview';
-import { Button } from '../components/common/Button';
 import { FactList } from '../components/common/FactList';
-import { RequestErrorBanner } from '../components/feedback/RequestErrorBanner';
 import { DiscardChangesDialog } from '../components/form/DiscardChangesDialog';
+import { FormFooter } from '../components/form/FormFooter';
 import { TextField } from '../components/form/TextField';
 import { NavigationBar } from '../components/layout/NavigationBar';
 import { Screen } from '../components/layout/Screen';
@@ -53,12 +52,7 @@ export function CreateTeamScreen({ navigation }) {
   return (
     <Screen
       header={<NavigationBar onClose={navigation.goBack} />}
-      footer={
-        <>
-          <RequestErrorBanner message={form.errorMessage} />
-          <Button label="Create team" isLoading={form.isPending} onPress={form.submit} />
-        </>
-      }
+      footer={<FormFooter label="Create team" form={form} />}
     >
       <ScreenTitle title="Create Team" subtitle="You'll be its coach." />
       <TextField

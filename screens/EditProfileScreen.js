@@ -1,7 +1,6 @@
 import { ProfileFields } from '../components/account/ProfileFields';
-import { Button } from '../components/common/Button';
-import { RequestErrorBanner } from '../components/feedback/RequestErrorBanner';
 import { DiscardChangesDialog } from '../components/form/DiscardChangesDialog';
+import { FormFooter } from '../components/form/FormFooter';
 import { NavigationBar } from '../components/layout/NavigationBar';
 import { Screen } from '../components/layout/Screen';
 import { ScreenTitle } from '../components/layout/ScreenTitle';
@@ -25,12 +24,7 @@ export function EditProfileScreen({ navigation }) {
   return (
     <Screen
       header={<NavigationBar onBack={navigation.goBack} />}
-      footer={
-        <>
-          <RequestErrorBanner message={form.errorMessage} />
-          <Button label="Save" isLoading={form.isPending} onPress={form.submit} />
-        </>
-      }
+      footer={<FormFooter label="Save" form={form} />}
     >
       <ScreenTitle title="Edit Profile" subtitle="A new name shows on all your teams." />
       <ProfileFields

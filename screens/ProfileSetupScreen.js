@@ -1,7 +1,6 @@
 import { ProfileFields } from '../components/account/ProfileFields';
-import { Button } from '../components/common/Button';
 import { FactList } from '../components/common/FactList';
-import { RequestErrorBanner } from '../components/feedback/RequestErrorBanner';
+import { FormFooter } from '../components/form/FormFooter';
 import { CourtBackdrop } from '../components/home/CourtBackdrop';
 import { NavigationBar } from '../components/layout/NavigationBar';
 import { Screen } from '../components/layout/Screen';
@@ -37,12 +36,7 @@ export function ProfileSetupScreen() {
       hasGradient
       backdrop={<CourtBackdrop />}
       header={<NavigationBar onBack={signOut} />}
-      footer={
-        <>
-          <RequestErrorBanner message={form.errorMessage} />
-          <Button label="Continue" isLoading={form.isPending} onPress={form.submit} />
-        </>
-      }
+      footer={<FormFooter label="Continue" form={form} />}
     >
       <ScreenTitle title="Who's shooting?" subtitle="Set up your profile, then hit the court." />
       <ProfileFields
