@@ -4,7 +4,7 @@ import { getSessionOptions } from '../../utils/assignments/playerAssignments';
 import { Card } from '../common/Card';
 import { IconSquare } from '../common/IconSquare';
 import { Pill } from '../common/Pill';
-import { Banner } from '../feedback/Banner';
+import { SectionFallback } from '../feedback/RemoteStatus';
 import { Skeleton } from '../feedback/Skeleton';
 import { SectionHeader } from '../layout/SectionHeader';
 import { CardHeading } from './CardHeading';
@@ -37,23 +37,6 @@ function TodayAssignmentCard({ assignment, today, onStart }) {
   );
 }
 
-function TodayFallback({ status, onRetry }) {
-  if (status === 'offline') {
-    return <Banner variant="offline" message="Assignments will load when you reconnect" />;
-  }
-  if (status === 'error') {
-    return (
-      <Banner
-        variant="error"
-        message="Couldn't load your assignments"
-        actionLabel="Retry"
-        onAction={onRetry}
-      />
-    );
-  }
-  return <Skeleton blockHeights={[89]} />;
-}
-
 /**
  * Home's "Today" section, which only a team's player has. onStart receives
  * `{ workout, assignmentId, teamId }`.
@@ -72,7 +55,16 @@ export function TodayAssignments({
   return (
     <>
       <SectionHeader title="Today" actionLabel="All assignments" onAction={onOpenAll} />
-      {!assignments && <TodayFallback status={status} onRetry={onRetry} />}
+      {!assignments && (
+        <SectionFallback
+          status={status}
+          offlineMessage="Assignments will load when you reconnect"
+          errorMessage="Couldn't load your assignments"
+          onRetry={onRetry}
+        >
+          <Skeleton blockHeights={[89]} />
+        </SectionFallback>
+      )}
       {assignments?.length === 0 && (
         <Card>
           <CardHeading

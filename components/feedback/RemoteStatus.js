@@ -33,6 +33,31 @@ export function RemoteFallback({ status, subject, skeleton, onRetry }) {
   return skeleton;
 }
 
+/** Like RemoteFallback, as a banner for one section of a screen. children is the loading state. */
+export function SectionFallback({
+  status,
+  offlineMessage,
+  errorMessage,
+  onRetry,
+  style,
+  children,
+}) {
+  if (status === 'offline')
+    return <Banner variant="offline" message={offlineMessage} style={style} />;
+  if (status === 'error') {
+    return (
+      <Banner
+        variant="error"
+        message={errorMessage}
+        actionLabel="Retry"
+        onAction={onRetry}
+        style={style}
+      />
+    );
+  }
+  return children;
+}
+
 /** Appears above content that is shown but no longer updates. */
 export function StaleDataBanner({ status, style }) {
   if (status !== 'offline' && status !== 'error') return null;

@@ -4,25 +4,8 @@ import { Avatar } from '../common/Avatar';
 import { CardList } from '../common/CardList';
 import { ListRow } from '../common/ListRow';
 import { TextButton } from '../common/TextButton';
-import { Banner } from '../feedback/Banner';
+import { SectionFallback } from '../feedback/RemoteStatus';
 import { Skeleton } from '../feedback/Skeleton';
-
-function MembershipsFallback({ status, onRetry }) {
-  if (status === 'offline') {
-    return <Banner variant="offline" message="Your teams will load when you reconnect" />;
-  }
-  if (status === 'error') {
-    return (
-      <Banner
-        variant="error"
-        message="Couldn't load your teams"
-        actionLabel="Retry"
-        onAction={onRetry}
-      />
-    );
-  }
-  return <Skeleton rowCount={1} />;
-}
 
 function MembershipRow({ membership, onLeave, onManage }) {
   const { teamId, teamName, role } = membership;
@@ -44,7 +27,18 @@ function MembershipRow({ membership, onLeave, onManage }) {
 
 /** The user's teams in Settings. memberships is undefined until known. */
 export function MembershipList({ memberships, status, onRetry, onJoin, onLeave, onManage }) {
-  if (!memberships) return <MembershipsFallback status={status} onRetry={onRetry} />;
+  if (!memberships) {
+    return (
+      <SectionFallback
+        status={status}
+        offlineMessage="Your teams will load when you reconnect"
+        errorMessage="Couldn't load your teams"
+        onRetry={onRetry}
+      >
+        <Skeleton rowCount={1} />
+      </SectionFallback>
+    );
+  }
 
   return (
     <CardList>
