@@ -1,9 +1,7 @@
-import { useRef, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useState } from 'react';
 
-import { useDependencies } from '../../contexts/DependenciesContext';
-import { sendRequest } from '../../store/requestThunks';
 import { createAssignmentRequests } from '../../utils/workoutBuilder/workoutForm';
+import { useIdempotentRequest } from '../useIdempotentRequest';
 import { useOnlineAction } from '../useOnlineAction';
 
 /**
@@ -12,22 +10,11 @@ import { useOnlineAction } from '../useOnlineAction';
  * that succeeded, and the next run skips them.
  */
 export function useAssignWorkout(teamId, onAssigned) {
-  const dispatch = useDispatch();
-  const { createId } = useDependencies();
-  const requestIdsRef = useRef(new Map());
+  const sendAssignmentRequest = useIdempotentRequest('createAssignment');
   const [assignmentIdsByDate, setAssignmentIdsByDate] = useState(() => new Map());
 
-  // An unchanged request keeps its requestId, so a retry after a lost response creates nothing new.
-  function getRequestId(request) {
-    const key = JSON.stringify(request);
-    if (!requestIdsRef.current.has(key)) requestIdsRef.current.set(key, createId());
-    return requestIdsRef.current.get(key);
-  }
-
   async function createAssignment(request) {
-    const { assignmentId } = await dispatch(
-      sendRequest('createAssignment', { ...request, requestId: getRequestId(request) }),
-    );
+    const { assignmentId } = await sendAssignmentRequest(request);
     setAssignmentIdsByDate((ids) => new Map(ids).set(request.dueDate, assignmentId));
     return assignmentId;
   }
