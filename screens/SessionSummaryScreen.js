@@ -6,15 +6,15 @@ import { SessionBreakdown } from '../components/session/SessionBreakdown';
 import { SummaryHero } from '../components/session/SummaryHero';
 import { UploadStatusBanner } from '../components/session/UploadStatus';
 import { useSession } from '../hooks/session/useSession';
-import { useWorkoutOutcome } from '../hooks/session/useWorkoutResults';
 import { useMemberships } from '../hooks/useMemberships';
+import { useWorkoutOutcome } from '../hooks/workouts/useWorkoutOutcome';
 import { ROUTES } from '../navigation/routes';
 
 export function SessionSummaryScreen({ navigation, route }) {
   const { session, earlierSessions, uploadStatus, retryUpload } = useSession(
     route.params.sessionId,
   );
-  const { result, beatenRecord } = useWorkoutOutcome(session);
+  const { result, previousBest } = useWorkoutOutcome(session);
   const { memberships } = useMemberships();
 
   function openHome() {
@@ -39,7 +39,7 @@ export function SessionSummaryScreen({ navigation, route }) {
         teamName={memberships?.find(({ teamId }) => teamId === session.teamId)?.teamName}
         isWorkoutComplete={result?.isComplete}
       />
-      {beatenRecord && <PersonalBestCard result={result} beatenRecord={beatenRecord} />}
+      {previousBest && <PersonalBestCard result={result} previousBest={previousBest} />}
       <UploadStatusBanner status={uploadStatus} onRetry={retryUpload} />
       <SessionBreakdown session={session} earlierSessions={earlierSessions} />
     </Screen>

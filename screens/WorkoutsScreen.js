@@ -9,7 +9,7 @@ import { WorkoutSheet } from '../components/workouts/WorkoutSheet';
 import { BUILT_IN_WORKOUTS } from '../constants/builtInWorkouts';
 import { usePartialHistoryNotice } from '../hooks/history/useHistoryNotices';
 import { useStartSession } from '../hooks/live/useStartSession';
-import { useBuiltInWorkouts } from '../hooks/session/useWorkoutResults';
+import { useBuiltInWorkouts } from '../hooks/workouts/useBuiltInWorkouts';
 
 const ALL_CATEGORIES = 'All';
 const CATEGORIES = [ALL_CATEGORIES, ...new Set(BUILT_IN_WORKOUTS.map(({ category }) => category))];

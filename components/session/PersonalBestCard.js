@@ -6,13 +6,13 @@ import { Card } from '../common/Card';
 import { IconSquare } from '../common/IconSquare';
 import { ListRow } from '../common/ListRow';
 
-export function PersonalBestCard({ result, beatenRecord }) {
+export function PersonalBestCard({ result, previousBest }) {
   return (
     <Card accessible accentColor={COLORS.warning} style={styles.card}>
       <ListRow
         leading={<IconSquare icon="trophy" color={COLORS.warning} />}
         title="Personal best"
-        subtitle={`${formatPercentage(result)} beats your record of ${formatPercentage(beatenRecord)}`}
+        subtitle={`${formatPercentage(result)} beats your record of ${formatPercentage(previousBest)}`}
       />
     </Card>
   );

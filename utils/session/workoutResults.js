@@ -55,12 +55,14 @@ export function calculateSessionResult(sessions, session) {
 }
 
 /** Returns the earlier best result of session's workout if session beat it, and otherwise null. */
-export function findBeatenRecord(sessions, session) {
+export function findExceededBest(sessions, session) {
   const result = calculateSessionResult(sessions, session);
   const resumedSessions = listResumedSessions(sessions, session);
   const earlierSessions = sessions.filter(
     (other) => other.startedAt < session.startedAt && !resumedSessions.includes(other),
   );
-  const record = findBestResult(listWorkoutResults(earlierSessions, session.workout.id));
-  return record && result.isComplete && isBetterResult(result, record) ? record : null;
+  const previousBest = findBestResult(listWorkoutResults(earlierSessions, session.workout.id));
+  return previousBest && result.isComplete && isBetterResult(result, previousBest)
+    ? previousBest
+    : null;
 }

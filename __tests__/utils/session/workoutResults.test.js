@@ -1,5 +1,5 @@
 import {
-  findBeatenRecord,
+  findExceededBest,
   findBestResult,
   listWorkoutResults,
 } from '../../../utils/session/workoutResults';
@@ -63,13 +63,13 @@ describe('findBestResult', () => {
   });
 });
 
-describe('findBeatenRecord', () => {
+describe('findExceededBest', () => {
   const HISTORY = [createSession(1, 10, 20), createSession(2, 8, 20)];
 
   test('returns the best earlier run when the session beats it', () => {
     const session = createSession(3, 11, 20);
 
-    expect(findBeatenRecord([...HISTORY, session], session)).toMatchObject({
+    expect(findExceededBest([...HISTORY, session], session)).toMatchObject({
       makes: 10,
       attempts: 20,
     });
@@ -81,7 +81,7 @@ describe('findBeatenRecord', () => {
     ['stops before the rep target', createSession(3, 19, 19)],
     ['is the first run', createSession(0, 20, 20)],
   ])('returns null for a session that %s', (_, session) => {
-    expect(findBeatenRecord([...HISTORY, session], session)).toBeNull();
+    expect(findExceededBest([...HISTORY, session], session)).toBeNull();
   });
 
   test('judges a resumed assignment on all of its sessions', () => {
@@ -89,6 +89,6 @@ describe('findBeatenRecord', () => {
     const firstSession = createSession(3, 1, 10, link);
     const session = createSession(4, 8, 10, link);
 
-    expect(findBeatenRecord([...HISTORY, firstSession, session], session)).toBeNull();
+    expect(findExceededBest([...HISTORY, firstSession, session], session)).toBeNull();
   });
 });
