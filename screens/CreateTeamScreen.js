@@ -17,7 +17,8 @@ import {
 } from '../functions/domain/limits.js';
 import { useCreateTeamForm } from '../hooks/teams/useCreateTeamForm';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
-import { openInTeamsTab, ROUTES } from '../navigation/routes';
+import { ROUTES } from '../navigation/routes';
+import { openInTeamsTab } from '../navigation/tabActions';
 
 const NEXT_STEPS = [
   {

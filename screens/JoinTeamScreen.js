@@ -15,7 +15,8 @@ import { useToast } from '../contexts/ToastContext';
 import { JOIN_CODE_LENGTH } from '../functions/domain/joinCode.js';
 import { useJoinTeam } from '../hooks/teams/useJoinTeam';
 import { useProfile } from '../hooks/useProfile';
-import { openInTeamsTab, ROUTES } from '../navigation/routes';
+import { ROUTES } from '../navigation/routes';
+import { openInTeamsTab } from '../navigation/tabActions';
 
 const PRIVATE_FOOTNOTE = {
   icon: 'lock-outline',

@@ -16,7 +16,8 @@ import { useCoachedTeam } from '../hooks/coach/useCoachedTeam';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useAssignWorkout } from '../hooks/workoutBuilder/useAssignWorkout';
 import { useWorkoutForm } from '../hooks/workoutBuilder/useWorkoutForm';
-import { openInCurrentTab, ROUTES } from '../navigation/routes';
+import { ROUTES } from '../navigation/routes';
+import { openInCurrentTab } from '../navigation/tabActions';
 
 function getDiscardMessage({ isPending, assignedDates }) {
   if (isPending) return "It's still being saved. If that fails, what you entered will be lost.";
