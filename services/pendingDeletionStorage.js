@@ -1,4 +1,4 @@
-import { createUserStorage, STORAGE_KEY_PREFIX } from './userStorage';
+import { clearUserStorage, createUserStorage, STORAGE_KEY_PREFIX } from './userStorage';
 
 // The server can finish a deletion without the app hearing of it. Firebase Auth then only reports
 // a sign-out, so this key records whose data must leave the device.
@@ -23,7 +23,6 @@ export async function completePendingDeletion(storage) {
   const userId = await readPendingDeletion(storage);
   if (userId === null) return;
 
-  const userStorage = createUserStorage(storage, userId);
-  await userStorage.multiRemove(await userStorage.getAllKeys());
+  await clearUserStorage(createUserStorage(storage, userId));
   await removePendingDeletion(storage);
 }

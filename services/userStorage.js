@@ -22,3 +22,7 @@ export function createUserStorage(storage, userId) {
     multiRemove: (keys) => storage.multiRemove(keys.map(addPrefix)),
   };
 }
+
+export async function clearUserStorage(userStorage) {
+  await userStorage.multiRemove(await userStorage.getAllKeys());
+}

@@ -7,6 +7,7 @@ const DATE_FORMAT = 'YYYY-MM-DD';
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
+export const DAYS_PER_WEEK = 7;
 
 export function getLocalDate(time) {
   return dayjs(time).format(DATE_FORMAT);

@@ -7,14 +7,13 @@ import { ListRow } from '../common/ListRow';
 import { Pill } from '../common/Pill';
 import { TotalsFigure } from '../common/TotalsFigure';
 import { CourtThumbnail } from '../court/CourtThumbnail';
+import { UPLOAD_STATUS_PILLS } from './UploadStatus';
 
 function getStatusPill(session, isUploadRejected) {
-  if (isUploadRejected)
-    return { label: 'Not uploaded', icon: 'alert-circle-outline', color: COLORS.danger };
+  if (isUploadRejected) return UPLOAD_STATUS_PILLS.rejected;
   if (session.endedAt === null)
     return { label: 'Unfinished', icon: 'progress-clock', color: COLORS.assigned };
-  if (session.syncState === 'local')
-    return { label: 'Local', icon: 'cloud-off-outline', color: COLORS.warning };
+  if (session.syncState === 'local') return UPLOAD_STATUS_PILLS.offline;
   return null;
 }
 

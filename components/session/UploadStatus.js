@@ -4,7 +4,7 @@ import { Banner } from '../feedback/Banner';
 
 const LOCAL_PILL = { label: 'Local', icon: 'cloud-off-outline', color: COLORS.warning };
 
-const PILLS_BY_STATUS = {
+export const UPLOAD_STATUS_PILLS = {
   synced: { label: 'Synced', icon: 'cloud-check-outline', color: COLORS.success },
   uploading: { label: 'Uploading', icon: 'cloud-upload-outline', color: COLORS.warning },
   offline: LOCAL_PILL,
@@ -26,7 +26,7 @@ const BANNERS_BY_STATUS = {
 };
 
 export function UploadStatusPill({ status }) {
-  return <Pill {...PILLS_BY_STATUS[status]} />;
+  return <Pill {...UPLOAD_STATUS_PILLS[status]} />;
 }
 
 /** Explains why a session has not uploaded. Renders nothing when there is no problem. */

@@ -3,15 +3,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, getTintColor, RADII, SPACING } from '../../constants/theme';
-import { addDays, formatDate } from '../../utils/dates';
+import { addDays, DAYS_PER_WEEK, formatDate } from '../../utils/dates';
 import { toggleItem } from '../../utils/workoutBuilder/lists';
 import { AppText } from '../common/AppText';
 import { Figure } from '../common/Figure';
 import { Icon } from '../common/Icon';
 import { PressableScale } from '../common/PressableScale';
 
-const DAYS_PER_ROW = 7;
-const DAY_COUNT = 2 * DAYS_PER_ROW;
+const DAY_COUNT = 2 * DAYS_PER_WEEK;
 
 function getDayColors({ isAssigned, isSelected }) {
   if (isAssigned) return { background: getTintColor(COLORS.success), text: COLORS.success };
@@ -53,7 +52,7 @@ function listGridDates(today, pickedDate = today) {
 /** Picks any of 14 consecutive days. assignedDates cannot be changed. onChange receives sorted dates. */
 export function DayGrid({ selectedDates, assignedDates, today, onChange }) {
   const [dates] = useState(() => listGridDates(today, selectedDates[0]));
-  const rows = [dates.slice(0, DAYS_PER_ROW), dates.slice(DAYS_PER_ROW)];
+  const rows = [dates.slice(0, DAYS_PER_WEEK), dates.slice(DAYS_PER_WEEK)];
 
   return (
     <View style={styles.grid}>

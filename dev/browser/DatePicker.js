@@ -8,9 +8,8 @@ import { IconButton } from '../../components/common/IconButton';
 import { PressableScale } from '../../components/common/PressableScale';
 import { BottomSheet } from '../../components/overlay/BottomSheet';
 import { COLORS, RADII, SIZES } from '../../constants/theme';
-import { addDays, getLocalDate, getWeekStartDate } from '../../utils/dates';
+import { addDays, DAYS_PER_WEEK, getLocalDate, getWeekStartDate } from '../../utils/dates';
 
-const DAYS_PER_WEEK = 7;
 const GRID_WEEK_COUNT = 6;
 
 function listGridDates(month) {

@@ -3,21 +3,14 @@ import { useSelector } from 'react-redux';
 
 import { isExpired } from '../../functions/domain/assignments.js';
 import { createOwnActiveSubscriptions } from '../../store/assignments/playerSubscriptions';
-import {
-  selectHasDownloadedSessions,
-  selectSessionsByAssignmentId,
-  selectSessionsStatus,
-} from '../../store/sessions/sessionSelectors';
+import { selectSessionsByAssignmentId } from '../../store/sessions/sessionSelectors';
+import { selectHistoryStatus } from '../../store/stats/historyStatus';
 import { createPlayerAssignments } from '../../utils/assignments/playerAssignments';
 import { useMemberships } from '../useMemberships';
 import { combineResults, useSubscriptions } from '../useSubscription';
 import { useToday } from '../useToday';
 
 const NO_RECORDS = [];
-
-function selectHasWholeHistory(state) {
-  return selectSessionsStatus(state) === 'ready' && selectHasDownloadedSessions(state);
-}
 
 /**
  * Returns the user's assignments that are active on the server, and those of pastRecords, with the
@@ -31,7 +24,7 @@ export function usePlayerAssignments(pastRecords = NO_RECORDS) {
     isPlayer ? createOwnActiveSubscriptions(today) : [],
   );
   const sessionsByAssignmentId = useSelector(selectSessionsByAssignmentId);
-  const hasWholeHistory = useSelector(selectHasWholeHistory);
+  const hasWholeHistory = useSelector((state) => selectHistoryStatus(state) === 'complete');
 
   const assignments = useMemo(() => {
     if (!memberships || dataList.includes(undefined)) return undefined;

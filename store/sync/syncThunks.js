@@ -2,6 +2,7 @@ import {
   reconnectFirestore,
   subscribeToAuthentication,
 } from '../../services/sessions/syncConnection';
+import { clearUserStorage } from '../../services/userStorage';
 import { selectIsOnline } from '../deviceSlice';
 import { restoreLiveSession } from '../liveSession/lifecycleThunks';
 import { selectSessionsStatus } from '../sessions/sessionSelectors';
@@ -95,6 +96,6 @@ export function stopSyncAndClearUserStorage() {
   return async (dispatch, getState, { userStorage, waitForWrites }) => {
     dispatch(stopSync());
     await waitForWrites();
-    await userStorage.multiRemove(await userStorage.getAllKeys());
+    await clearUserStorage(userStorage);
   };
 }

@@ -1,11 +1,10 @@
 import { subtractTotals, sumTotals } from '../../functions/domain/totals.js';
-import { addDays, getWeekStartDate } from '../dates';
+import { addDays, DAYS_PER_WEEK, getWeekStartDate } from '../dates';
 import { MIN_SAMPLE_ATTEMPTS } from '../heatScale';
 import { calculatePercentageChange } from './percentages';
 import { filterSessionsByDays } from './periods';
 
 const TREND_WEEK_COUNT = 8;
-const DAYS_PER_WEEK = 7;
 
 /** Returns `{ date, attempts }` for each day of today's week, Monday first. */
 export function calculateDailyAttempts(sessions, today) {
