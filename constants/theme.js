@@ -82,7 +82,7 @@ export const TYPOGRAPHY = {
 };
 
 /** Font sizes for numbers set in FONTS.figure. */
-export const FIGURE_SIZES = { xs: 14, sm: 19, md: 26, lg: 34, xl: 44, xxl: 54, hero: 84 };
+export const FIGURE_SIZES = { sm: 19, md: 26, lg: 34, xl: 44, xxl: 54, hero: 84 };
 
 export const MAX_FONT_SCALE = 1.3;
 

@@ -7,7 +7,7 @@ import { retainSubscription, retrySubscription } from '../store/subscriptions/su
 const STATUS_PRIORITY = ['error', 'offline', 'loading'];
 
 /** Returns the status to show for data that comes from several subscriptions. */
-export function combineStatuses(statuses) {
+function combineStatuses(statuses) {
   return STATUS_PRIORITY.find((status) => statuses.includes(status)) ?? 'live';
 }
 

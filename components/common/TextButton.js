@@ -4,19 +4,9 @@ import { COLORS, SIZES } from '../../constants/theme';
 import { AppText } from './AppText';
 import { PressableScale } from './PressableScale';
 
-export function TextButton({
-  label,
-  onPress,
-  color = COLORS.primary,
-  accessibilityLabel = label,
-  style,
-}) {
+export function TextButton({ label, onPress, color = COLORS.primary, accessibilityLabel = label }) {
   return (
-    <PressableScale
-      aria-label={accessibilityLabel}
-      onPress={() => onPress()}
-      style={[styles.button, style]}
-    >
+    <PressableScale aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.button}>
       <AppText variant="captionStrong" color={color}>
         {label}
       </AppText>

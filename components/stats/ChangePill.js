@@ -9,12 +9,6 @@ function getAppearance(change) {
 }
 
 /** A difference in percentage points, followed by caption: "+2.4 this week". */
-export function ChangePill({ change, caption, style }) {
-  return (
-    <Pill
-      label={`${formatDifference(change)} ${caption}`}
-      style={style}
-      {...getAppearance(change)}
-    />
-  );
+export function ChangePill({ change, caption }) {
+  return <Pill label={`${formatDifference(change)} ${caption}`} {...getAppearance(change)} />;
 }

@@ -59,7 +59,7 @@ export function findCommand(command) {
   return result.status === 0 ? result.stdout.trim() : null;
 }
 
-export function isPortInUse(port) {
+function isPortInUse(port) {
   return new Promise((resolve) => {
     const socket = connect(port, '127.0.0.1');
     socket.once('error', () => resolve(false));
