@@ -11,7 +11,7 @@ async function readJoinCode(coachPhone) {
   return children.join('');
 }
 
-test('1. New account start: Home shows the empty-state prompt, and History is empty', async () => {
+test('Acceptance check 1, New account start: Home shows the empty-state prompt, and History is empty', async () => {
   const phone = await launchPhone();
 
   await phone.press('Sign in');
@@ -23,7 +23,7 @@ test('1. New account start: Home shows the empty-state prompt, and History is em
   expect(await phone.findByText('No sessions yet')).toBeOnTheScreen();
 });
 
-test("6. Create and join: a player joins by code and appears on the coach's roster", async () => {
+test("Acceptance check 6, Create and join: a player joins by code and appears on the coach's roster", async () => {
   const coachPhone = await launchPhone(await createAccount({ displayName: 'Coach Reyes' }));
   const playerPhone = await launchPhone(await createAccount({ displayName: 'Maya O.' }));
   await coachPhone.press('Create Team');
@@ -38,7 +38,7 @@ test("6. Create and join: a player joins by code and appears on the coach's rost
   expect(await coachPhone.findByText('Maya O.')).toBeOnTheScreen();
 });
 
-test('7. Bad code: an unknown code shows "Code not found"', async () => {
+test('Acceptance check 7, Bad code: an unknown code shows "Code not found"', async () => {
   const phone = await launchPhone(await createAccount());
 
   await enterJoinCode(phone, 'ZZZZZZ');
@@ -46,7 +46,7 @@ test('7. Bad code: an unknown code shows "Code not found"', async () => {
   expect(await phone.findByText('Code not found')).toBeOnTheScreen();
 });
 
-test('11. Regenerated code: the old code shows "Code not found", and the new one finds the team', async () => {
+test('Acceptance check 11, Regenerated code: the old code shows "Code not found", and the new one finds the team', async () => {
   const team = await createTeam(await createAccount());
   const coachPhone = await launchPhone(team.coach);
   const playerPhone = await launchPhone(await createAccount());

@@ -3,7 +3,7 @@ import { createAssignment } from '../support/fixtures';
 import { finishAndReturnHome, logSet } from '../support/liveSession';
 import { launchPhone } from '../support/phone';
 
-test('8. Assigned workout completion: the coach sees it completed, and in the feed without a refresh', async () => {
+test('Acceptance check 8, Assigned workout completion: the coach sees it completed, and in the feed without a refresh', async () => {
   const { team, player } = await createTeamWithPlayer();
   const coachPhone = await launchPhone(team.coach);
   const playerPhone = await launchPhone(player);
@@ -28,7 +28,7 @@ test('8. Assigned workout completion: the coach sees it completed, and in the fe
   );
 });
 
-test('9. Partial progress: 10 of 20 is in progress, and 10 more in a new session complete it', async () => {
+test('Acceptance check 9, Partial progress: 10 of 20 is in progress, and 10 more in a new session complete it', async () => {
   const { team, player } = await createTeamWithPlayer();
   await createAssignment(team);
   const coachPhone = await launchPhone(team.coach);

@@ -13,7 +13,7 @@ function getZoneFill(phone, zoneId) {
   return shape.props.fill.payload;
 }
 
-test('5. Low sample: a zone with 4 attempts is grey and marked "low sample"', async () => {
+test('Acceptance check 5, Low sample: a zone with 4 attempts is grey and marked "low sample"', async () => {
   const phone = await launchPhone(await createAccount());
   await phone.press('Start Free Session');
   await logSet(phone, 14, { attempts: 4, makes: 1 });

@@ -5,7 +5,7 @@ import { createAssignment } from '../support/fixtures';
 import { finishAndReturnHome, logShots } from '../support/liveSession';
 import { launchPhone } from '../support/phone';
 
-test('10. Offline save: a session is local in History, then syncs, and the coach sees it', async () => {
+test('Acceptance check 10, Offline save: a session is local in History, then syncs, and the coach sees it', async () => {
   const { team, player } = await createTeamWithPlayer();
   await createAssignment(team);
   const playerPhone = await launchPhone(player);

@@ -6,7 +6,7 @@ import { finishSession, logShots } from '../support/liveSession';
 import { launchPhone } from '../support/phone';
 import { waitUntil } from '../support/waitUntil';
 
-test("12. Sharing off: the coach's Player Detail does not include a free session", async () => {
+test("Acceptance check 12, Sharing off: the coach's Player Detail does not include a free session", async () => {
   const { team, player } = await createTeamWithPlayer();
   const coachPhone = await launchOnPlayerDetail(team, player);
   const playerPhone = await launchPhone(player);

@@ -9,7 +9,7 @@ beforeEach(async () => {
   await phone.press('Start Free Session');
 });
 
-test('2. Single shots: the summary shows zone 11 at 2/3, 66.7%', async () => {
+test('Acceptance check 2, Single shots: the summary shows zone 11 at 2/3, 66.7%', async () => {
   await logShots(phone, 11, ['Make', 'Miss', 'Make']);
 
   await finishSession(phone);
@@ -19,7 +19,7 @@ test('2. Single shots: the summary shows zone 11 at 2/3, 66.7%', async () => {
   expect(zone).toHaveTextContent(/2\/3/);
 });
 
-test('3. Set validation: 12 makes of 10 attempts is blocked, and 7 of 10 is saved', async () => {
+test('Acceptance check 3, Set validation: 12 makes of 10 attempts is blocked, and 7 of 10 is saved', async () => {
   await selectZone(phone, 11);
   await phone.press('Set');
   await phone.typeText('Attempts', '10');
@@ -35,7 +35,7 @@ test('3. Set validation: 12 makes of 10 attempts is blocked, and 7 of 10 is save
   expect(getSessionTotal(phone)).toBe('7 of 10, 70.0%');
 });
 
-test('4. Undo: only the last of 3 entries is removed, and the totals match', async () => {
+test('Acceptance check 4, Undo: only the last of 3 entries is removed, and the totals match', async () => {
   await logShots(phone, 11, ['Make', 'Miss']);
   await logShots(phone, 8, ['Make']);
 
