@@ -36,9 +36,13 @@ describe('an assigned workout', () => {
     expect(phone.getAllByLabelText(/target zone$/)).toHaveLength(2);
   });
 
-  test('warns about a shot outside the drill, and summarizes it under "Other shots"', async () => {
+  test('warns about a shot outside the drill', async () => {
     await logShots(phone, 11, ['Make']);
     expect(phone.getByText("Top 3 doesn't count toward Corners")).toBeOnTheScreen();
+  });
+
+  test('summarizes a shot outside the drill under "Other shots"', async () => {
+    await logShots(phone, 11, ['Make']);
 
     await finishSession(phone);
 

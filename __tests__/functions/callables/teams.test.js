@@ -18,12 +18,17 @@ const REQUEST = { name: '  Águilas   🏀 ', requestId: 'request' };
 afterEach(() => jest.restoreAllMocks());
 
 describe('createTeam', () => {
-  test('stores the team with a clean name and a code from the alphabet', async () => {
+  test('returns a code from the alphabet', async () => {
+    const { joinCode } = await createTeam();
+
+    expect(joinCode).toMatch(/^[A-HJ-NP-Z2-9]{6}$/);
+  });
+
+  test('stores the team with a normalized name', async () => {
     const coachId = await createUser();
 
     const { teamId, joinCode } = await callHandler(coachId, 'createTeam', REQUEST, 1000);
 
-    expect(joinCode).toMatch(/^[A-HJ-NP-Z2-9]{6}$/);
     expect(await readDocument(`teams/${teamId}`)).toEqual({
       id: teamId,
       name: 'Águilas 🏀',

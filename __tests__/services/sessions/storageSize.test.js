@@ -70,16 +70,23 @@ test('3,000 assigned sessions, each with its own workout, fit in 3 MB', async ()
   expect(countBytes([...store.storage.items])).toBeLessThan(3_000_000);
 });
 
-test('stores equal workouts once, and keeps the id of each', async () => {
-  await receiveSession(store, { workout: { ...WORKOUT, id: 'monday' } });
-  store = await launchLocalStore(store);
-  await receiveSession(store, { workout: { ...WORKOUT, id: 'tuesday' } });
+describe('equal workouts with different ids', () => {
+  beforeEach(async () => {
+    await receiveSession(store, { workout: { ...WORKOUT, id: 'monday' } });
+    store = await launchLocalStore(store);
+    await receiveSession(store, { workout: { ...WORKOUT, id: 'tuesday' } });
 
-  store = await launchLocalStore(store);
+    store = await launchLocalStore(store);
+  });
 
-  const workoutIds = store.select(selectAllSessions).map((session) => session.workout.id);
-  expect(workoutIds.sort()).toEqual(['monday', 'tuesday']);
-  expect(getWorkoutKeys()).toHaveLength(1);
+  test('keep their ids', () => {
+    const workoutIds = store.select(selectAllSessions).map((session) => session.workout.id);
+    expect(workoutIds.sort()).toEqual(['monday', 'tuesday']);
+  });
+
+  test('are stored once', () => {
+    expect(getWorkoutKeys()).toHaveLength(1);
+  });
 });
 
 test('keeps a shared workout after its first session is deleted', async () => {

@@ -75,15 +75,24 @@ test('leaves the records of a session started before the load', async () => {
   expect(store.select(selectLiveTotals)).toEqual({ attempts: 2, makes: 1 });
 });
 
-test('reports a failed read, and loads everything on a retry', async () => {
-  const sessionId = saveFreeSession(store);
-  jest.spyOn(store.storage, 'getAllKeys').mockRejectedValueOnce(new Error('disk I/O error'));
-  store = await launchLocalStore(store);
-  expect(store.select(selectSessionsStatus)).toBe('error');
+describe('after a failed read', () => {
+  let sessionId;
 
-  await store.dispatch(loadSessions());
+  beforeEach(async () => {
+    sessionId = saveFreeSession(store);
+    jest.spyOn(store.storage, 'getAllKeys').mockRejectedValueOnce(new Error('disk I/O error'));
+    store = await launchLocalStore(store);
+  });
 
-  expect(getListedIds()).toEqual([sessionId]);
+  test('reports the failure', () => {
+    expect(store.select(selectSessionsStatus)).toBe('error');
+  });
+
+  test('loads everything on a retry', async () => {
+    await store.dispatch(loadSessions());
+
+    expect(getListedIds()).toEqual([sessionId]);
+  });
 });
 
 test("reads none of another user's records", async () => {
