@@ -20,7 +20,7 @@ async function submitProfile({ displayName = 'Maya O.', email = '' }) {
 }
 
 describe('Sign In', () => {
-  test('stays put with its message when the provider refuses', async () => {
+  test('stays open with its message when the provider refuses', async () => {
     const phone = await launchPhone();
     phone.signInProvider.getCredential.mockRejectedValueOnce(new Error('The user canceled'));
 

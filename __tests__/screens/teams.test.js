@@ -13,16 +13,16 @@ import {
 
 const INVITATION = createInvitationMessage('EAGLES', 'K7MQ4X');
 
-let eagles;
-let visitor;
+let team;
+let nonMember;
 
 beforeAll(async () => {
-  eagles = await createTeam(await createAccount(), { name: 'EAGLES' });
-  await writeDocument('joinCodes/K7MQ4X', { teamId: eagles.id, createdAt: new Date() });
-  visitor = await createAccount();
+  team = await createTeam(await createAccount(), { name: 'EAGLES' });
+  await writeDocument('joinCodes/K7MQ4X', { teamId: team.id, createdAt: new Date() });
+  nonMember = await createAccount();
 });
 
-async function requestJoin(account, team) {
+async function requestJoin(account) {
   const phone = await launchPhone(account);
   await enterJoinCode(phone, team.joinCode);
   await phone.press(`Join ${team.name}`);
@@ -33,7 +33,7 @@ describe('the join code field', () => {
   let phone;
 
   beforeEach(async () => {
-    phone = await launchPhone(visitor);
+    phone = await launchPhone(nonMember);
     await openJoinTeam(phone);
   });
 
@@ -111,16 +111,16 @@ describe('the join code field', () => {
 
 describe('Join Team refuses', () => {
   test('a member', async () => {
-    const phone = await requestJoin(eagles.coach, eagles);
+    const phone = await requestJoin(team.coach);
 
     expect(await phone.findByText('Already a member')).toBeOnTheScreen();
   });
 
   test('a removed player with the old code', async () => {
-    const player = await createPlayer(eagles);
-    await eagles.coach.callFunction('removePlayer', { teamId: eagles.id, userId: player.id });
+    const player = await createPlayer(team);
+    await team.coach.callFunction('removePlayer', { teamId: team.id, userId: player.id });
 
-    const phone = await requestJoin(player, eagles);
+    const phone = await requestJoin(player);
 
     expect(await phone.findByText('Ask your coach for a new code')).toBeOnTheScreen();
   });
@@ -131,7 +131,7 @@ describe('Join Team refuses', () => {
     await writeDocument(`failedCodeLookups/${account.id}`, { failureTimes });
     const phone = await launchPhone(account);
 
-    await enterJoinCode(phone, eagles.joinCode);
+    await enterJoinCode(phone, team.joinCode);
 
     expect(
       await phone.findByText("That's 20 wrong codes. Try again in 10 minutes."),
@@ -190,8 +190,8 @@ describe('Create Team', () => {
 });
 
 test("Teams counts a joined team's pending work and leads to its assignments", async () => {
-  const player = await createPlayer(eagles);
-  await createAssignment(eagles, { name: 'Corner work', assigneeIds: [player.id] });
+  const player = await createPlayer(team);
+  await createAssignment(team, { name: 'Corner work', assigneeIds: [player.id] });
   const phone = await launchPhone(player);
   await phone.openTab('Teams');
 

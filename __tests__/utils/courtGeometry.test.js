@@ -62,7 +62,7 @@ describe('findZoneAtPoint', () => {
     ['below the free-throw line', 250, 171, 8],
     ['in the top right corner of the court', 500, 0, 13],
     ['in the bottom left corner of the court', 0, 452, 14],
-  ])('finds the zone %s', (_, x, y, expectedZoneId) => {
+  ])('finds the zone %s', (description, x, y, expectedZoneId) => {
     expect(findZoneAtPoint(x, y)).toBe(expectedZoneId);
   });
 });

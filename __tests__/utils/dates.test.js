@@ -46,7 +46,7 @@ test.each([
   ['a Monday', '2027-01-04', '2027-01-04'],
   ['a Sunday', '2027-01-10', '2027-01-04'],
   ["New Year's Day", '2027-01-01', '2026-12-28'],
-])('getWeekStartDate returns the Monday for %s', (_, date, expectedDate) => {
+])('getWeekStartDate returns the Monday for %s', (description, date, expectedDate) => {
   expect(getWeekStartDate(date)).toBe(expectedDate);
 });
 

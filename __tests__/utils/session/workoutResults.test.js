@@ -80,7 +80,7 @@ describe('findExceededBest', () => {
     ['beats only the last run', createSession(3, 9, 20)],
     ['stops before the rep target', createSession(3, 19, 19)],
     ['is the first run', createSession(0, 20, 20)],
-  ])('returns null for a session that %s', (_, session) => {
+  ])('returns null for a session that %s', (description, session) => {
     expect(findExceededBest([...HISTORY, session], session)).toBeNull();
   });
 

@@ -15,7 +15,7 @@ test('every zone has its NBA average', () => {
 test.each([
   ['a 38% three', 11, 38, 2.7],
   ['a 55% free throw', 8, 55, -23],
-])('measures %s against its own average', (_, zoneId, makes, expectedDifference) => {
+])('measures %s against its own average', (description, zoneId, makes, expectedDifference) => {
   expect(calculateProDifference(zoneId, { makes, attempts: 100 })).toBe(expectedDifference);
 });
 

@@ -6,7 +6,7 @@ test.each([
   ['a free throw', 8, 39, 50, '0.78'],
   ['an exact half, which rounds up', 14, 67, 200, '1.01'],
   ['no attempts', 1, 0, 0, '—'],
-])('formats the points per shot of %s', (_, zoneId, makes, attempts, expectedText) => {
+])('formats the points per shot of %s', (description, zoneId, makes, attempts, expectedText) => {
   expect(formatPointsPerShot(zoneId, { makes, attempts })).toBe(expectedText);
 });
 
