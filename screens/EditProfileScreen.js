@@ -34,7 +34,7 @@ export function EditProfileScreen({ navigation }) {
       />
       {guard.dialogProps && (
         <DiscardChangesDialog
-          message="Your edits to your name and e-mail haven't been saved."
+          message="The changes to your profile haven't been saved."
           {...guard.dialogProps}
         />
       )}

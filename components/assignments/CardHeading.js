@@ -1,18 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
-import { COLORS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { AppText } from '../common/AppText';
+import { Subtitle } from '../common/Subtitle';
 
-/** The first row of an assignment's or assignee's card. Unlike ListRow, it never truncates title. */
+/** The first row of an assignment's or assignee's card. */
 export function CardHeading({ leading, title, subtitle, trailing }) {
   return (
     <View style={styles.row}>
       {leading}
       <View style={styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="caption" color={COLORS.textSecondary}>
-          {subtitle}
-        </AppText>
+        {subtitle && <Subtitle text={subtitle} />}
       </View>
       {trailing}
     </View>

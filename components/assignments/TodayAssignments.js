@@ -1,9 +1,12 @@
+import { View } from 'react-native';
+
 import { COLORS } from '../../constants/theme';
 import { formatDueDate, formatWorkoutProgress } from '../../utils/assignments/labels';
 import { getSessionOptions } from '../../utils/assignments/playerAssignments';
 import { Card } from '../common/Card';
 import { IconSquare } from '../common/IconSquare';
 import { Pill } from '../common/Pill';
+import { Subtitle } from '../common/Subtitle';
 import { SectionFallback } from '../feedback/RemoteStatus';
 import { Skeleton } from '../feedback/Skeleton';
 import { SectionHeader } from '../layout/SectionHeader';
@@ -21,17 +24,19 @@ function TodayAssignmentCard({ assignment, today, onStart }) {
       aria-label={`${action} ${workout.name}, ${subtitle}, ${formatDueDate(dueDate, today)}`}
       onPress={() => onStart(getSessionOptions(assignment))}
     >
-      <CardHeading
-        title={workout.name}
-        subtitle={subtitle}
-        trailing={
-          dueDate ? (
-            <DuePill dueDate={dueDate} today={today} />
-          ) : (
-            <Pill label={action} icon="play" />
-          )
-        }
-      />
+      <View>
+        <CardHeading
+          title={workout.name}
+          trailing={
+            dueDate ? (
+              <DuePill dueDate={dueDate} today={today} />
+            ) : (
+              <Pill label={action} icon="play" />
+            )
+          }
+        />
+        <Subtitle text={subtitle} />
+      </View>
       <RepProgressBar drills={workout.drills} drillTotals={drillTotals} />
     </Card>
   );

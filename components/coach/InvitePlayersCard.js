@@ -10,7 +10,7 @@ export function InvitePlayersCard({ onShare }) {
   return (
     <Card style={styles.card}>
       <IconSquare icon="account-multiple-plus-outline" color={COLORS.assigned} size={56} />
-      <AppText role="heading" variant="heading" align="center">
+      <AppText role="heading" variant="heading" align="center" style={styles.title}>
         Share your code to add players
       </AppText>
       <AppText color={COLORS.textSecondary} align="center">
@@ -29,4 +29,5 @@ export function InvitePlayersCard({ onShare }) {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', padding: SPACING.xl },
+  title: { maxWidth: 210 },
 });

@@ -5,20 +5,31 @@ import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { PercentageFigure } from '../common/Figure';
 
+const MAX_LARGE_NAME_LENGTH = 12;
+
 /** totals is undefined until the player's sessions are known. */
 export function PlayerHeader({ player, totals }) {
+  const isNameLong = player.displayName.length > MAX_LARGE_NAME_LENGTH;
+  const figureColor = totals?.attempts > 0 ? COLORS.primary : COLORS.textSecondary;
+
   return (
     <View style={styles.row}>
       <Avatar name={player.displayName} size={56} />
       <View style={styles.text}>
-        <AppText role="heading" variant="heading">
-          {player.displayName}
-        </AppText>
+        <View style={styles.row}>
+          <AppText
+            role="heading"
+            variant={isNameLong ? 'heading' : 'longTitle'}
+            style={styles.text}
+          >
+            {player.displayName}
+          </AppText>
+          {totals && <PercentageFigure totals={totals} size="lg" color={figureColor} />}
+        </View>
         <AppText variant="caption" color={COLORS.textSecondary}>
           {player.shareFreeSessions ? 'Assigned and shared sessions' : 'Assigned sessions only'}
         </AppText>
       </View>
-      {totals && <PercentageFigure totals={totals} size="lg" color={COLORS.primary} />}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { COLORS, SPACING } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
+import { Subtitle } from './Subtitle';
 
 /** A title and subtitle between leading and trailing elements. badge follows the subtitle. */
 export function ListRow({
@@ -22,15 +23,11 @@ export function ListRow({
     <Container style={[styles.row, style]} {...containerProps}>
       {leading}
       <View style={styles.body}>
-        <AppText variant="bodyStrong" color={titleColor} numberOfLines={2}>
+        <AppText variant="bodyStrong" color={titleColor}>
           {title}
         </AppText>
         <View style={styles.details}>
-          {subtitle ? (
-            <AppText variant="caption" color={COLORS.textSecondary}>
-              {subtitle}
-            </AppText>
-          ) : null}
+          {subtitle ? <Subtitle text={subtitle} /> : null}
           {badge}
         </View>
       </View>
@@ -47,6 +44,12 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
   body: { flex: 1 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
   chevron: { marginHorizontal: -SPACING.xs },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { preventOrphan } from '../../utils/lineBreaks';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { IconSquare } from '../common/IconSquare';
@@ -17,11 +18,11 @@ export function EmptyState({ icon, color, title, message, actionLabel, onAction,
         </View>
       </View>
       <AppText role="heading" variant="heading" align="center">
-        {title}
+        {preventOrphan(title)}
       </AppText>
       {message && (
         <AppText color={COLORS.textSecondary} align="center">
-          {message}
+          {preventOrphan(message)}
         </AppText>
       )}
       <View style={styles.actions}>

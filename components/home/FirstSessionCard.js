@@ -6,6 +6,7 @@ import { Card } from '../common/Card';
 import { CourtThumbnail } from '../court/CourtThumbnail';
 
 const PROMPT = 'No shots yet — start your first session';
+const TWO_LINE_PROMPT = PROMPT.replace('— ', '—\n');
 const HIGHLIGHTED_ZONE_IDS = [11];
 // Keeps the buttons below the card on screen on a short phone.
 const COURT_WIDTH_PER_WINDOW_HEIGHT = 0.22;
@@ -19,7 +20,7 @@ export function FirstSessionCard({ isCompact }) {
       <Card isHero style={styles.compactCard}>
         <CourtThumbnail width={72} zoneIds={HIGHLIGHTED_ZONE_IDS} />
         <AppText variant="bodyStrong" style={styles.compactPrompt}>
-          {PROMPT}
+          {TWO_LINE_PROMPT}
         </AppText>
       </Card>
     );
@@ -29,7 +30,7 @@ export function FirstSessionCard({ isCompact }) {
     <Card isHero style={styles.card}>
       <CourtThumbnail width={courtWidth} zoneIds={HIGHLIGHTED_ZONE_IDS} />
       <AppText variant="heading" align="center" style={styles.prompt}>
-        {PROMPT}
+        {TWO_LINE_PROMPT}
       </AppText>
       <AppText color={COLORS.textSecondary} align="center">
         Tap a zone, then Make or Miss. Your court fills in as you shoot.
@@ -40,7 +41,7 @@ export function FirstSessionCard({ isCompact }) {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.xl },
-  prompt: { maxWidth: 230, marginTop: SPACING.sm },
+  prompt: { marginTop: SPACING.sm },
   compactCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  compactPrompt: { flexShrink: 1, maxWidth: 180 },
+  compactPrompt: { flexShrink: 1 },
 });

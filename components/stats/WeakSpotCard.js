@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
 import { getZone } from '../../functions/domain/zones.js';
 import { formatPercentage, formatQuantity } from '../../utils/format';
+import { preventLineBreaks } from '../../utils/lineBreaks';
 import {
   findMostAttemptedZone,
   findWeakSpot,
@@ -42,7 +43,7 @@ export function WeakSpotCard({ zoneTotals, actionLabel, onAction }) {
     <Card accentColor={COLORS.assigned} style={styles.card}>
       <ListRow
         leading={<IconSquare icon="snowflake" color={COLORS.assigned} />}
-        title={`Weak spot: ${getZone(zoneId).name}`}
+        title={`Weak spot: ${preventLineBreaks(getZone(zoneId).name)}`}
         subtitle={`${formatPercentage(totals)} on ${formatQuantity(totals.attempts, 'shot')}`}
         trailing={<Button label={actionLabel} size="pill" onPress={() => onAction(zoneId)} />}
       />

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, ICON_SIZES, SPACING } from '../../constants/theme';
+import { preventOrphan } from '../../utils/lineBreaks';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
@@ -9,7 +10,7 @@ export function Footnote({ icon, text }) {
     <View style={styles.row}>
       <Icon name={icon} size={ICON_SIZES.sm} color={COLORS.textSecondary} />
       <AppText variant="caption" color={COLORS.textSecondary} style={styles.text}>
-        {text}
+        {preventOrphan(text)}
       </AppText>
     </View>
   );
