@@ -39,8 +39,8 @@ export function HomeScreen({ navigation }) {
   useScrollToTop(scrollViewRef);
 
   const openTab = (tabName, screen) => navigation.navigate(tabName, { screen, pop: true });
-  const isCoachWithoutShots =
-    teamSummaries.length > 0 && history.status === 'complete' && overview.totals.attempts === 0;
+  // The order depends on memberships only, so no section moves when the history loads.
+  const isCoachOnly = teamSummaries.length > 0 && !todayAssignments.isPlayer;
   const coachedTeams = (
     <CoachedTeams
       summaries={teamSummaries}
@@ -52,7 +52,7 @@ export function HomeScreen({ navigation }) {
     <Screen hasGradient backdrop={<CourtBackdrop />} scrollViewRef={scrollViewRef}>
       <Greeting displayName={profile.displayName} now={now} />
       <NoticeList notices={notices} />
-      {isCoachWithoutShots && (
+      {isCoachOnly && (
         <>
           {coachedTeams}
           <SectionHeader title="Your shooting" />
@@ -61,7 +61,7 @@ export function HomeScreen({ navigation }) {
       <OverallCard
         overview={overview}
         historyStatus={history.status}
-        isCompact={isCoachWithoutShots || todayAssignments.isPlayer}
+        isCompact={isCoachOnly || todayAssignments.isPlayer}
         onRetry={history.retry}
         onOpenStats={() => openTab(ROUTES.statsTab, ROUTES.courtStats)}
       />
@@ -76,7 +76,7 @@ export function HomeScreen({ navigation }) {
         onStart={startSession}
         onOpenAll={() => navigation.navigate(ROUTES.assignments)}
       />
-      {!isCoachWithoutShots && coachedTeams}
+      {!isCoachOnly && coachedTeams}
       {overview.recentSessions.length > 0 && (
         <>
           <SectionHeader

@@ -127,8 +127,22 @@ test('puts the teams of a coach who never shoots above the first-session prompt'
   const team = await createTeam(await createAccount(), { name: 'Eastside Hawks' });
   const phone = await launchOnTab(team.coach, 'Home');
   await phone.findByText('Your shooting');
+  await phone.findByText(NEW_USER_PROMPT);
 
-  const texts = phone.getAllByText(/Eastside Hawks|No shots yet/);
+  const [firstText] = phone.getAllByText(/Eastside Hawks|No shots yet/);
 
-  expect(texts.map((text) => text.props.children)).toEqual([team.name, NEW_USER_PROMPT]);
+  expect(firstText).toHaveTextContent(team.name);
+});
+
+test("keeps a coach's teams first after the coach's first session", async () => {
+  const team = await createTeam(await createAccount(), { name: 'Eastside Hawks' });
+  const phone = await launchOnTab(team.coach, 'Home');
+  await phone.findByText(team.name);
+
+  await phone.press('Start Free Session');
+  await logShots(phone, 11, ['Make']);
+  await finishAndReturnHome(phone);
+
+  const texts = phone.getAllByText(/Eastside Hawks|Overall FG%/);
+  expect(texts.map((text) => text.props.children)).toEqual([team.name, 'Overall FG%']);
 });

@@ -8,7 +8,7 @@ import { CardHeading } from './CardHeading';
 import { CompletionCount } from './CompletionCount';
 
 /** An assignment and how many of its assignees have completed it. onPress receives its id. */
-export function TeamAssignmentCard({ assignment, today, onPress }) {
+export function TeamAssignmentCard({ assignment, today, onPress, style }) {
   const { id, workout, dueDate, assigneeCount, completedCount } = assignment;
   const subtitle = `${formatDueDate(dueDate, today)} · ${formatQuantity(workout.drills.length, 'drill')}`;
 
@@ -16,6 +16,7 @@ export function TeamAssignmentCard({ assignment, today, onPress }) {
     <Card
       aria-label={`${workout.name}, ${subtitle}, ${completedCount} of ${assigneeCount} done`}
       onPress={() => onPress(id)}
+      style={style}
     >
       <CardHeading
         title={workout.name}

@@ -5,7 +5,7 @@ import { AppText } from '../common/AppText';
 import { TextButton } from '../common/TextButton';
 
 /** A large section title, with either a caption or an action at its right. */
-export function SectionHeader({ title, caption, actionLabel, onAction }) {
+export function SectionHeader({ title, caption, actionLabel, actionAccessibilityLabel, onAction }) {
   return (
     <View style={styles.header}>
       <AppText role="heading" variant="heading" style={styles.title}>
@@ -16,7 +16,13 @@ export function SectionHeader({ title, caption, actionLabel, onAction }) {
           {caption}
         </AppText>
       )}
-      {actionLabel && <TextButton label={actionLabel} onPress={onAction} />}
+      {actionLabel && (
+        <TextButton
+          label={actionLabel}
+          accessibilityLabel={actionAccessibilityLabel}
+          onPress={onAction}
+        />
+      )}
     </View>
   );
 }
