@@ -83,8 +83,8 @@ export const COURT_LINES = {
   threePointLine: 'M68 0V128A182 182 0 0 0 432 128V0',
   lane: 'M168 0V170H332V0',
   freeThrowArc: 'M180 170A70 70 0 0 0 320 170',
-  backboard: 'M228 11H272',
-  rim: 'M241 22a9 9 0 1 0 18 0a9 9 0 1 0 -18 0',
+  backboard: 'M232 8H268',
+  rim: 'M243 17a7 7 0 1 0 14 0a7 7 0 1 0 -14 0',
 };
 
 /**

@@ -40,7 +40,7 @@ export function CourtStatsScreen({ navigation }) {
         <ScreenTitle title="Court Stats" />
         <HistoryFallback
           status={status}
-          skeleton={<Skeleton blockHeights={[44, 310, 70, 130]} />}
+          skeleton={<Skeleton blockHeights={[44, 'court', 70, 130]} />}
           onRetry={retry}
         >
           <EmptyState

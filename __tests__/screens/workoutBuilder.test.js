@@ -169,7 +169,7 @@ test('Repeat creates one assignment per day, also when a lost response is retrie
   dropNextResponse('createAssignment');
   deliverFirstResponse();
   await phone.findByText(/^Only 1 of 3 days assigned/);
-  await phone.press('Save and assign 3 days');
+  await phone.press('Save and assign 2 days');
 
   const assignments = await readSavedAssignments();
   expect(assignments.map((assignment) => assignment.dueDate).sort()).toEqual(dueDates);

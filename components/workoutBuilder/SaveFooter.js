@@ -8,11 +8,12 @@ import { RequestErrorBanner } from '../feedback/RequestErrorBanner';
 
 /** saving is the result of useAssignWorkout. */
 export function SaveFooter({ control, saving, onSave }) {
-  const dayCount = useWatch({ control, name: 'schedule' }).dueDates.length;
+  const { dueDates } = useWatch({ control, name: 'schedule' });
+  const remainingCount = dueDates.filter((date) => !saving.assignedDates.includes(date)).length;
   const assignedCount = saving.assignedDates.length;
   const partialResult =
     assignedCount > 0
-      ? `Only ${assignedCount} of ${formatQuantity(dayCount, 'day')} assigned. `
+      ? `Only ${assignedCount} of ${formatQuantity(dueDates.length, 'day')} assigned. `
       : '';
 
   return (
@@ -25,7 +26,7 @@ export function SaveFooter({ control, saving, onSave }) {
         </AppText>
       )}
       <Button
-        label={dayCount > 1 ? `Save and assign ${dayCount} days` : 'Save and assign'}
+        label={remainingCount > 1 ? `Save and assign ${remainingCount} days` : 'Save and assign'}
         isLoading={saving.isPending}
         onPress={onSave}
       />
