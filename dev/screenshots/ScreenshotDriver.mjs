@@ -4,6 +4,12 @@ import { AppDriver } from '../automation/AppDriver.mjs';
 import { findSkeleton, findText } from '../automation/locators.mjs';
 import { loadDataSet } from './dataSets.mjs';
 
+// A slow emulator makes the app show these by itself, so a picture must not contain one by accident.
+const CONNECTION_NOTICE =
+  /You're\soffline|Offline\.|Not\slive|you\sreconnect|Spotup\sreconnects|Couldn't\sload|Loading\s.*…/;
+const CONNECTION_STATE = /offline|error|loading/;
+const CONTENT_TIMEOUT_MS = 60_000;
+
 function scrollEverythingToEnd() {
   for (const element of document.querySelectorAll('div')) {
     if (getComputedStyle(element).overflowY === 'auto') element.scrollTop = element.scrollHeight;
@@ -36,8 +42,9 @@ export class ScreenshotDriver extends AppDriver {
   }
 
   /**
-   * Writes `<screen>-<state>-<width>.png` for each viewport. Unless state contains "loading", it
-   * first waits for skeletons to go. scrollTo is 'end', or text to bring into view.
+   * Writes `<screen>-<state>-<width>.png` for each viewport. It first waits for skeletons and
+   * connection notices to go, unless state names them with "loading", "offline" or "error".
+   * scrollTo is 'end', or text to bring into view.
    */
   async capture(state, { screen = this.screenName, scrollTo } = {}) {
     await this.page.mouse.move(0, 0);
@@ -45,7 +52,7 @@ export class ScreenshotDriver extends AppDriver {
     for (const viewport of this.viewports) {
       await this.page.setViewportSize(viewport);
       await this.waitForIdle();
-      if (!state.includes('loading')) await this.#waitForContent();
+      if (!state.includes('loading')) await this.#waitForContent(state);
       if (scrollTo) await this.#scroll(scrollTo);
       await this.writePicture(`${screen}-${state}-${viewport.width}.png`);
     }
@@ -53,10 +60,19 @@ export class ScreenshotDriver extends AppDriver {
   }
 
   // One skeleton can follow another, when a query depends on an earlier result.
-  async #waitForContent() {
+  async #waitForContent(state) {
     const skeleton = findSkeleton(this.page);
-    while (await skeleton.isVisible()) {
-      await skeleton.waitFor({ state: 'detached' });
+    const placeholder = CONNECTION_STATE.test(state)
+      ? skeleton
+      : skeleton.or(findText(this.page, CONNECTION_NOTICE)).first();
+    while (await placeholder.isVisible()) {
+      await placeholder
+        .waitFor({ state: 'detached', timeout: CONTENT_TIMEOUT_MS })
+        .catch((cause) => {
+          throw new Error(`State "${state}" still shows a skeleton or a connection notice`, {
+            cause,
+          });
+        });
       await this.waitForIdle();
     }
   }

@@ -26,6 +26,21 @@ async function captureNotice(app, state, text) {
   await app.capture(state);
 }
 
+/** Runs in the page. */
+function corruptStoredSession() {
+  const sessionKey = Object.keys(sessionStorage).find((key) => key.includes(':session:'));
+  sessionStorage.setItem(sessionKey, '{');
+}
+
+/** Runs in the page, before the app starts. */
+function failStoredSessionReads() {
+  const { getItem } = Storage.prototype;
+  Storage.prototype.getItem = function (key) {
+    if (key.includes(':session:')) throw new Error('Injected storage read error');
+    return getItem.call(this, key);
+  };
+}
+
 export const scenarios = {
   async full(app) {
     await launchWithHistory(app, 'player');
@@ -69,6 +84,20 @@ export const scenarios = {
     await app.setStorageFull();
     await logSession(app);
     await captureNotice(app, 'storage-full', 'storage is full');
+  },
+
+  async corruptRecord(app) {
+    await launchWithHistory(app, 'player');
+    await app.page.evaluate(corruptStoredSession);
+    await app.relaunch();
+    await captureNotice(app, 'damaged-record', 'is damaged');
+  },
+
+  async storageReadError(app) {
+    await launchWithHistory(app, 'player');
+    await app.page.addInitScript(failStoredSessionReads);
+    await app.relaunch();
+    await captureHistoryTabs(app, 'storage-read-error', "This phone's storage");
   },
 
   async firstDownload(app) {

@@ -5,9 +5,9 @@ export const scenarios = {
     await launchWithHistory(app, 'player');
     await app.waitForText('Due today');
     await app.capture('full');
-    await app.goOffline();
-    await app.capture('offline');
     await app.capture('full-end', { scrollTo: 'end' });
+    await app.goOffline();
+    await app.capture('offline', { scrollTo: 'Offline.' });
   },
 
   async empty(app, seeder) {
@@ -20,7 +20,7 @@ export const scenarios = {
     const team = await seeder.createTeam(await seeder.createUser());
     const player = await seeder.createPlayer(team);
     await seeder.createAssignment(team, { dueDate: seeder.getDate(0) });
-    await launchWithHistory(app, player);
+    await app.launch(player);
     await app.waitForText('Due today');
     await app.capture('new-team-player');
   },

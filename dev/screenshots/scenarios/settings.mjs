@@ -6,6 +6,14 @@ async function openSettings(app, account) {
   await app.waitForText('Share free sessions');
 }
 
+async function logOfflineSession(app) {
+  await app.tap('Start Free Session');
+  await app.goOffline();
+  await logShots(app, 11, ['Make']);
+  await app.tap('Finish');
+  await app.tap('Done');
+}
+
 export const scenarios = {
   async full(app) {
     await openSettings(app, 'player');
@@ -35,16 +43,36 @@ export const scenarios = {
 
   async unsynced(app, seeder) {
     await app.launch(await seeder.createUser());
-    await app.tap('Start Free Session');
-    await app.goOffline();
-    await logShots(app, 11, ['Make']);
-    await app.tap('Finish');
-    await app.tap('Done');
+    await app.waitForText('No shots yet');
+    await logOfflineSession(app);
     await app.tap('Settings');
     await app.capture('empty');
 
     await app.tap('Sign out');
     await app.capture('sign-out-unsynced');
+  },
+
+  async storageFull(app, seeder) {
+    await app.launch(await seeder.createUser());
+    await app.waitForText('No shots yet');
+    await app.setStorageFull();
+    await logOfflineSession(app);
+    await app.tap('Settings');
+    await app.tap('Sign out');
+    await app.waitForText('out of storage');
+    await app.capture('sign-out-storage-full');
+  },
+
+  async signingOut(app, seeder) {
+    await openSettings(app, await seeder.createUser());
+    // Firebase Auth queues signOut behind the account lookup that it sends at launch.
+    await app.hangRequests('accounts:lookup');
+    await app.relaunch();
+    await app.tap('Settings');
+    await app.tap('Sign out');
+    await app.tap('Sign out now');
+    await app.waitForText('Signing out');
+    await app.capture('signing-out');
   },
 
   async longest(app) {

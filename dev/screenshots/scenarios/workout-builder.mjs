@@ -76,7 +76,7 @@ export const scenarios = {
     await app.tap('Done');
     await app.tap('Repeat');
     await tapDays(app, [0, 3, 5]);
-    await app.capture('repeat');
+    await app.capture('repeat', { scrollTo: 'end' });
 
     await app.failRequests('createAssignment');
     await app.tap('Save and assign');
