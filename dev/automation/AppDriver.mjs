@@ -11,6 +11,7 @@ import { routeRequestFaults } from './requestFaults.mjs';
 
 const STEP_TIMEOUT_MS = 20_000;
 const LAUNCH_TIMEOUT_MS = 60_000;
+const LISTENER_REMOVAL_TIMEOUT_MS = 500;
 const IDLE_DOM_OPTIONS = { idleMs: 200, timeoutMs: 2000 };
 
 // Messages from libraries that concern only a browser, and the reports of injected faults.
@@ -23,6 +24,10 @@ const IGNORED_CONSOLE_MESSAGES = [
   /@firebase\/firestore.*(transport errored|Could not reach|RestConnection)/s,
   /Injected render error/,
 ];
+
+function isListenerRemoval(response) {
+  return response.request().postData()?.includes('removeTarget') ?? false;
+}
 
 /** Operates the browser preview as one phone. A name is a string or a RegExp; see locators.mjs. */
 export class AppDriver {
@@ -52,6 +57,27 @@ export class AppDriver {
     await this.page.goto(`${PREVIEW_URL}/status`);
   }
 
+  async close() {
+    await this.#stopApp();
+    await this.context.close();
+  }
+
+  /**
+   * Unmounts the app, and waits until it has removed its Firestore listeners. The emulator keeps those
+   * of a closed page, and runs their queries again after every write.
+   */
+  async #stopApp() {
+    const waitForRemoval = () =>
+      this.page
+        .waitForResponse(isListenerRemoval, { timeout: LISTENER_REMOVAL_TIMEOUT_MS })
+        .catch(() => null);
+
+    await this.page.evaluate(() => window.dispatchEvent(new Event('stopapp')));
+    let response;
+    do response = await waitForRemoval();
+    while (response);
+  }
+
   #recordProblem(text) {
     if (IGNORED_CONSOLE_MESSAGES.some((pattern) => pattern.test(text))) return;
     this.consoleProblems.push(text);
@@ -70,6 +96,7 @@ export class AppDriver {
   /** Kills and reopens the app. Storage, sign-in and faults persist. */
   async relaunch() {
     await this.waitForIdle();
+    await this.#stopApp();
     await this.page.reload();
   }
 

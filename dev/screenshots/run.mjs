@@ -63,7 +63,7 @@ async function runScenario(browser, { name, screenName, runSteps }, options) {
     await app.writePicture(failureFileName);
   }
   problems.push(...new Set(app.consoleProblems.map((text) => text.slice(0, MAX_PROBLEM_LENGTH))));
-  await app.context.close();
+  await app.close();
 
   console.log(`${problems.length === 0 ? 'ok  ' : 'FAIL'} ${name}: ${app.fileNames.join(' ')}`);
   problems.forEach((problem) => console.log(problem.replace(/^/gm, '       ')));
