@@ -38,6 +38,7 @@ export function createUserStore(dependencies, userId) {
     userId,
     userStorage,
     openSubscriptions: new Map(),
+    subscriptionActivity: { snapshotCount: 0 },
     syncTask: { controller: null },
     subscribeToStore: (listener) => store.subscribe(listener),
   };

@@ -28,7 +28,7 @@ const FIRST_SNAPSHOT_TIMEOUT_MS = 12_000;
  * - subscribe({ firestore, userId }, observer): starts the listener, returns an unsubscribe function
  */
 export function openSubscription({ key, isCached, isBatched = false, subscribe }) {
-  return (dispatch, getState, { firebase, userId, userStorage }) => {
+  return (dispatch, getState, { firebase, userId, userStorage, subscriptionActivity }) => {
     let unsubscribe = null;
     let timeoutId = null;
     let failureCount = 0;
@@ -58,19 +58,29 @@ export function openSubscription({ key, isCached, isBatched = false, subscribe }
       if (isCached) removeCache(userStorage, key);
     }
 
-    function scheduleDisconnection(delayMs) {
-      scheduleTimeout(() => dispatchChange(subscriptionDisconnected({ key })), delayMs);
+    function reportDisconnection() {
+      dispatchChange(subscriptionDisconnected({ key }));
+    }
+
+    // While other listeners receive snapshots, this one is only waiting for its turn.
+    function waitForFirstSnapshot() {
+      const { snapshotCount } = subscriptionActivity;
+      scheduleTimeout(() => {
+        if (subscriptionActivity.snapshotCount > snapshotCount) waitForFirstSnapshot();
+        else reportDisconnection();
+      }, FIRST_SNAPSHOT_TIMEOUT_MS);
     }
 
     const observer = {
       onData(data) {
         clearTimeout(timeoutId);
         failureCount = 0;
+        subscriptionActivity.snapshotCount += 1;
         dispatchChange(subscriptionUpdated({ key, data }));
         updateCache(data);
       },
       onStale() {
-        scheduleDisconnection(STALE_TIMEOUT_MS);
+        scheduleTimeout(reportDisconnection, STALE_TIMEOUT_MS);
       },
       onError(error) {
         failureCount += 1;
@@ -87,7 +97,7 @@ export function openSubscription({ key, isCached, isBatched = false, subscribe }
 
     function startListener() {
       stopListener();
-      scheduleDisconnection(FIRST_SNAPSHOT_TIMEOUT_MS);
+      waitForFirstSnapshot();
       unsubscribe = subscribe({ firestore: firebase.firestore, userId }, observer);
     }
 

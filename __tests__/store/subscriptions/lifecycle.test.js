@@ -1,5 +1,6 @@
 import {
   closeAllSubscriptions,
+  retainSubscription,
   retrySubscription,
 } from '../../../store/subscriptions/subscriptionThunks';
 import { createSubscriptionStore, SUBSCRIPTION_KEY } from '../../support/subscriptionStore';
@@ -61,6 +62,16 @@ describe('connection status', () => {
     jest.advanceTimersByTime(12_000);
 
     expect(store.getEntry().status).toBe('offline');
+  });
+
+  test('keeps loading while another listener receives data', async () => {
+    await store.retain();
+    const subscribe = (context, observer) => observer.onData([]);
+    store.dispatch(retainSubscription({ key: 'events', isCached: false, subscribe }));
+
+    jest.advanceTimersByTime(12_000);
+
+    expect(store.getEntry().status).toBe('loading');
   });
 
   test('stays live through a brief stale snapshot', async () => {
