@@ -72,7 +72,7 @@ export function PlayerDetailScreen({ navigation, route }) {
   }
 
   function renderMap() {
-    if (!zoneTotals) return renderFallback(<Skeleton blockHeights={[340, 110]} />);
+    if (!zoneTotals) return renderFallback(<Skeleton blockHeights={['court', 110]} />);
     return (
       <>
         <HeatMap zoneTotals={zoneTotals} />
@@ -87,7 +87,8 @@ export function PlayerDetailScreen({ navigation, route }) {
   }
 
   function renderSessions() {
-    if (!recentSessions) return renderFallback(<Skeleton blockHeights={[44, 300]} rowCount={2} />);
+    if (!recentSessions)
+      return renderFallback(<Skeleton blockHeights={[44, 'court']} rowCount={2} />);
     if (recentSessions.length === 0) {
       return (
         <EmptyState

@@ -32,7 +32,7 @@ export function PlayerSessionScreen({ navigation, route }) {
         <RemoteFallback
           status={status}
           subject="this session"
-          skeleton={<Skeleton blockHeights={[52, 69, 300]} />}
+          skeleton={<Skeleton blockHeights={[52, 69, 'court']} />}
           onRetry={retry}
         />
       );

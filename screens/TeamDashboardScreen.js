@@ -109,7 +109,8 @@ export function TeamDashboardScreen({ navigation, route }) {
           <>
             <SectionHeader
               title="Active assignments"
-              actionLabel="Past assignments"
+              actionLabel="Past"
+              actionAccessibilityLabel="Past assignments"
               onAction={() => openRoute(ROUTES.pastAssignments)}
             />
             <ActiveAssignmentList

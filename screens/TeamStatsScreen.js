@@ -46,7 +46,7 @@ export function TeamStatsScreen({ navigation, route }) {
         <RemoteFallback
           status={status}
           subject="your team's shots"
-          skeleton={<Skeleton blockHeights={[300, 86]} rowCount={2} />}
+          skeleton={<Skeleton blockHeights={['court', 86]} rowCount={2} />}
           onRetry={retry}
         />
       );

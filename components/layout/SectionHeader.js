@@ -21,6 +21,7 @@ export function SectionHeader({ title, caption, actionLabel, actionAccessibility
           label={actionLabel}
           accessibilityLabel={actionAccessibilityLabel}
           onPress={onAction}
+          style={styles.action}
         />
       )}
     </View>
@@ -50,5 +51,6 @@ const styles = StyleSheet.create({
     marginBottom: -SPACING.md,
   },
   title: { flex: 1 },
+  action: { alignItems: 'flex-end' },
   label: { marginTop: SPACING.sm },
 });

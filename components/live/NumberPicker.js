@@ -27,7 +27,11 @@ export function NumberPicker({ options, value, getOptionLabel, leadingInset, onP
       Math.abs(centeredOffset - scrollOffsetRef.current) < (width + SIZES.touchTarget) / 2;
     if (isOpen && (selectedIndex === -1 || isVisible)) return;
 
-    scrollOffsetRef.current = Math.max(0, centeredOffset);
+    // Rounding starts the row on a whole option.
+    scrollOffsetRef.current = Math.max(
+      0,
+      Math.round(centeredOffset / OPTION_STRIDE) * OPTION_STRIDE,
+    );
     scrollViewRef.current.scrollTo({ x: scrollOffsetRef.current, animated: false });
   }, [leadingInset, middleIndex, selectedIndex, width]);
 

@@ -11,7 +11,8 @@ function escapeRegExp(text) {
 /** Returns the patterns for name, from the strictest: the whole name, its start, any part. */
 function listNamePatterns(name) {
   if (name instanceof RegExp) return [name];
-  const source = escapeRegExp(name);
+  // The app puts no-break spaces in some text.
+  const source = escapeRegExp(name).replaceAll(' ', '\\s');
   return [new RegExp(`^${source}$`), new RegExp(`^${source}`), new RegExp(source)];
 }
 

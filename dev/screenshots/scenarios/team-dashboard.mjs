@@ -13,11 +13,11 @@ export const scenarios = {
     await app.tap('Delete team');
     await app.capture('delete-dialog');
     await app.tap('Cancel');
+    await app.capture('more-assignments', { scrollTo: 'Was due' });
+    await app.capture('roster', { scrollTo: 'end' });
     await app.goOffline();
     await app.tap('Copy code');
-    await app.capture('offline');
-    await app.waitForTextToDisappear('Code copied');
-    await app.capture('roster', { scrollTo: 'end' });
+    await app.capture('offline', { scrollTo: 'Not live' });
   },
 
   async empty(app, seeder) {
