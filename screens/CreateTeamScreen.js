@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { NamePreview } from '../components/account/NamePreview';
 import { FactList } from '../components/common/FactList';
 import { DiscardChangesDialog } from '../components/form/DiscardChangesDialog';
 import { FormFooter } from '../components/form/FormFooter';
+import { NamePreview } from '../components/form/NamePreview';
 import { TextField } from '../components/form/TextField';
 import { NavigationBar } from '../components/layout/NavigationBar';
 import { Screen } from '../components/layout/Screen';

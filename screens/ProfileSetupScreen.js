@@ -1,7 +1,7 @@
 import { ProfileFields } from '../components/account/ProfileFields';
 import { FactList } from '../components/common/FactList';
+import { CourtBackdrop } from '../components/court/CourtBackdrop';
 import { FormFooter } from '../components/form/FormFooter';
-import { CourtBackdrop } from '../components/home/CourtBackdrop';
 import { NavigationBar } from '../components/layout/NavigationBar';
 import { Screen } from '../components/layout/Screen';
 import { ScreenTitle } from '../components/layout/ScreenTitle';

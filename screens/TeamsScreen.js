@@ -1,4 +1,3 @@
-import { CoachedTeamCard } from '../components/assignments/CoachedTeamCard';
 import { ActionRow } from '../components/common/ActionRow';
 import { Button } from '../components/common/Button';
 import { CardList } from '../components/common/CardList';
@@ -8,6 +7,7 @@ import { Skeleton } from '../components/feedback/Skeleton';
 import { Screen } from '../components/layout/Screen';
 import { ScreenTitle } from '../components/layout/ScreenTitle';
 import { SectionLabel } from '../components/layout/SectionHeader';
+import { CoachedTeamCard } from '../components/teams/CoachedTeamCard';
 import { JoinedTeamCard } from '../components/teams/JoinedTeamCard';
 import { COLORS } from '../constants/theme';
 import { useCoachedTeamSummaries } from '../hooks/assignments/useCoachedTeamSummaries';

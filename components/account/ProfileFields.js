@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { MAX_DISPLAY_NAME_LENGTH, MIN_DISPLAY_NAME_LENGTH } from '../../functions/domain/limits.js';
 import { displayNameSchema } from '../../functions/domain/schemas.js';
+import { NamePreview } from '../form/NamePreview';
 import { TextField } from '../form/TextField';
-import { NamePreview } from './NamePreview';
 
 export function ProfileFields({ control, onSubmitName, onSubmitEmail }) {
   const displayName = useWatch({ control, name: 'displayName' });

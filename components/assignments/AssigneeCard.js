@@ -7,8 +7,8 @@ import { formatRelativeDate, formatTimeOfDay, getLocalDate } from '../../utils/d
 import { describeTotals } from '../../utils/format';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
+import { CardHeading } from '../common/CardHeading';
 import { Pill } from '../common/Pill';
-import { CardHeading } from './CardHeading';
 import { DrillPercentages } from './DrillPercentages';
 import { RepProgressBar } from './RepProgressBar';
 

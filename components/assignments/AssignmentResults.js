@@ -4,6 +4,7 @@ import { COLORS, SPACING } from '../../constants/theme';
 import { formatDueDate, formatWorkoutSize, STATE_LABELS } from '../../utils/assignments/labels';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
+import { CardHeading } from '../common/CardHeading';
 import { CardListItem } from '../common/CardList';
 import { IconSquare } from '../common/IconSquare';
 import { ListRow } from '../common/ListRow';
@@ -13,7 +14,6 @@ import { StaleDataBanner } from '../feedback/RemoteStatus';
 import { SCREEN_PADDING } from '../layout/Screen';
 import { ScreenTitle } from '../layout/ScreenTitle';
 import { AssigneeCard } from './AssigneeCard';
-import { CardHeading } from './CardHeading';
 import { TeamDrillResults } from './TeamDrillResults';
 
 const TILE_COLORS = {

@@ -11,7 +11,7 @@ import { getSessionOptions } from '../../utils/assignments/playerAssignments';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { CardHeading } from './CardHeading';
+import { CardHeading } from '../common/CardHeading';
 import { DuePill } from './DuePill';
 import { RepProgressBar } from './RepProgressBar';
 import { WorkoutThumbnail } from './WorkoutThumbnail';

@@ -2,9 +2,9 @@ import { COLORS } from '../../constants/theme';
 import { formatDueDate } from '../../utils/assignments/labels';
 import { formatQuantity } from '../../utils/format';
 import { Card } from '../common/Card';
+import { CardHeading } from '../common/CardHeading';
 import { Pill } from '../common/Pill';
 import { ProgressBar } from '../common/ProgressBar';
-import { CardHeading } from './CardHeading';
 import { CompletionCount } from './CompletionCount';
 
 /** An assignment and how many of its assignees have completed it. onPress receives its id. */

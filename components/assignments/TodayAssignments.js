@@ -4,13 +4,13 @@ import { COLORS } from '../../constants/theme';
 import { formatDueDate, formatWorkoutProgress } from '../../utils/assignments/labels';
 import { getSessionOptions } from '../../utils/assignments/playerAssignments';
 import { Card } from '../common/Card';
+import { CardHeading } from '../common/CardHeading';
 import { IconSquare } from '../common/IconSquare';
 import { Pill } from '../common/Pill';
 import { Subtitle } from '../common/Subtitle';
 import { SectionFallback } from '../feedback/RemoteStatus';
 import { Skeleton } from '../feedback/Skeleton';
 import { SectionHeader } from '../layout/SectionHeader';
-import { CardHeading } from './CardHeading';
 import { DuePill } from './DuePill';
 import { RepProgressBar } from './RepProgressBar';
 

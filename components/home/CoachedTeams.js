@@ -1,5 +1,5 @@
-import { CoachedTeamCard } from '../assignments/CoachedTeamCard';
 import { SectionHeader } from '../layout/SectionHeader';
+import { CoachedTeamCard } from '../teams/CoachedTeamCard';
 
 /** Home's section of the teams that the user coaches. onOpenTeam receives the team's id. */
 export function CoachedTeams({ summaries, onOpenTeam }) {

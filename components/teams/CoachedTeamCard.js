@@ -1,11 +1,11 @@
 import { COLORS } from '../../constants/theme';
 import { formatQuantity } from '../../utils/format';
+import { CompletionCount } from '../assignments/CompletionCount';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
+import { CardHeading } from '../common/CardHeading';
 import { Icon } from '../common/Icon';
 import { ProgressBar } from '../common/ProgressBar';
-import { CardHeading } from './CardHeading';
-import { CompletionCount } from './CompletionCount';
 
 function getSubtitle({ completion, status }) {
   if (status === 'offline' || status === 'error') return 'Not live — reconnecting';

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { AppText } from '../common/AppText';
-import { Subtitle } from '../common/Subtitle';
+import { AppText } from './AppText';
+import { Subtitle } from './Subtitle';
 
-/** The first row of an assignment's or assignee's card. */
+/** The first row of a card. */
 export function CardHeading({ leading, title, subtitle, trailing }) {
   return (
     <View style={styles.row}>
