@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 
 import { FeedList } from '../components/coach/FeedList';
+import { UnavailableState } from '../components/coach/UnavailableState';
 import { EmptyState } from '../components/feedback/EmptyState';
 import { RemoteFallback, StaleDataBanner } from '../components/feedback/RemoteStatus';
 import { Skeleton } from '../components/feedback/Skeleton';
 import { NavigationBar } from '../components/layout/NavigationBar';
 import { Screen } from '../components/layout/Screen';
-import { UnavailableState } from '../components/team/UnavailableState';
 import { SPACING } from '../constants/theme';
 import { useActivityFeed } from '../hooks/coach/useActivityFeed';
 import { useCoachedTeam } from '../hooks/coach/useCoachedTeam';
@@ -19,9 +19,9 @@ export function ActivityFeedScreen({ navigation, route }) {
   const { teamId } = route.params;
   const today = useToday();
   const now = useNow(MINUTE_MS);
-  const { isTeamGone } = useCoachedTeam(teamId);
+  const { isTeamDeleted } = useCoachedTeam(teamId);
   const { sections, status, retry } = useActivityFeed(teamId);
-  const hasRows = !isTeamGone && sections?.length > 0;
+  const hasRows = !isTeamDeleted && sections?.length > 0;
 
   function openRow({ assignmentId, playerId }) {
     if (assignmentId) navigation.navigate(ROUTES.assignmentDetail, { teamId, assignmentId });
@@ -29,7 +29,7 @@ export function ActivityFeedScreen({ navigation, route }) {
   }
 
   function renderFallback() {
-    if (isTeamGone) return <UnavailableState subject="team" onBack={navigation.popToTop} />;
+    if (isTeamDeleted) return <UnavailableState subject="team" onBack={navigation.popToTop} />;
     if (!sections)
       return (
         <RemoteFallback
@@ -53,7 +53,7 @@ export function ActivityFeedScreen({ navigation, route }) {
   const header = (
     <>
       <NavigationBar title="Activity" onBack={navigation.goBack} />
-      {!isTeamGone && <StaleDataBanner status={status} style={styles.banner} />}
+      {!isTeamDeleted && <StaleDataBanner status={status} style={styles.banner} />}
     </>
   );
 

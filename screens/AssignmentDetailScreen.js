@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
 import { AssignmentResults } from '../components/assignments/AssignmentResults';
+import { UnavailableState } from '../components/coach/UnavailableState';
 import { RemoteFallback } from '../components/feedback/RemoteStatus';
 import { Skeleton } from '../components/feedback/Skeleton';
 import { NavigationBar } from '../components/layout/NavigationBar';
 import { Screen } from '../components/layout/Screen';
 import { ActionSheet } from '../components/overlay/ActionSheet';
 import { ConfirmDialog } from '../components/overlay/ConfirmDialog';
-import { UnavailableState } from '../components/team/UnavailableState';
 import { useAssignmentResults } from '../hooks/assignments/useAssignmentResults';
 import { useCoachedTeam } from '../hooks/coach/useCoachedTeam';
 import { useCsvShare } from '../hooks/export/useCsvShare';
@@ -20,12 +20,12 @@ import { createAssignmentTable } from '../utils/export/assignmentTable';
 export function AssignmentDetailScreen({ navigation, route }) {
   const { teamId, assignmentId } = route.params;
   const today = useToday();
-  const { isTeamGone } = useCoachedTeam(teamId);
+  const { isTeamDeleted } = useCoachedTeam(teamId);
   const { assignment, results, status, retry } = useAssignmentResults(teamId, assignmentId);
   const { askConfirmation, dialogProps } = useConfirmedRequest();
   const { shareCsv } = useCsvShare();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const isLoaded = Boolean(assignment && results) && !isTeamGone;
+  const isLoaded = Boolean(assignment && results) && !isTeamDeleted;
 
   function createMenuActions() {
     const { workout, includesAllPlayers, assigneeIds } = assignment;
@@ -55,7 +55,7 @@ export function AssignmentDetailScreen({ navigation, route }) {
   }
 
   function renderFallback() {
-    if (isTeamGone) return <UnavailableState subject="team" onBack={navigation.popToTop} />;
+    if (isTeamDeleted) return <UnavailableState subject="team" onBack={navigation.popToTop} />;
     // The listener can report this screen's own deletion before its request returns.
     if (assignment === null && !dialogProps?.isPending) {
       return <UnavailableState subject="assignment" onBack={navigation.goBack} />;

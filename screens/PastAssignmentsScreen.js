@@ -2,12 +2,12 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { PageFooter } from '../components/assignments/PageFooter';
 import { TeamAssignmentCard } from '../components/assignments/TeamAssignmentCard';
+import { UnavailableState } from '../components/coach/UnavailableState';
 import { EmptyState } from '../components/feedback/EmptyState';
 import { RemoteFallback, StaleDataBanner } from '../components/feedback/RemoteStatus';
 import { Skeleton } from '../components/feedback/Skeleton';
 import { NavigationBar } from '../components/layout/NavigationBar';
 import { Screen, SCREEN_PADDING } from '../components/layout/Screen';
-import { UnavailableState } from '../components/team/UnavailableState';
 import { COLORS, SPACING } from '../constants/theme';
 import { usePastAssignments } from '../hooks/assignments/usePastAssignments';
 import { useCoachedTeam } from '../hooks/coach/useCoachedTeam';
@@ -17,11 +17,11 @@ import { ROUTES } from '../navigation/routes';
 export function PastAssignmentsScreen({ navigation, route }) {
   const { teamId } = route.params;
   const today = useToday();
-  const { isTeamGone } = useCoachedTeam(teamId);
+  const { isTeamDeleted } = useCoachedTeam(teamId);
   const { assignments, page, status, retry } = usePastAssignments(teamId);
   const header = <NavigationBar title="Past Assignments" onBack={navigation.goBack} />;
 
-  if (isTeamGone) {
+  if (isTeamDeleted) {
     return (
       <Screen header={header}>
         <UnavailableState subject="team" onBack={navigation.popToTop} />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { PlayerHeader } from '../components/coach/PlayerHeader';
+import { UnavailableState } from '../components/coach/UnavailableState';
 import { CardList } from '../components/common/CardList';
 import { HeatLegend } from '../components/court/HeatLegend';
 import { HeatMap } from '../components/court/HeatMap';
@@ -15,7 +16,6 @@ import { ConfirmDialog } from '../components/overlay/ConfirmDialog';
 import { SessionRow } from '../components/session/SessionRow';
 import { PeriodChips } from '../components/stats/PeriodChips';
 import { WeakSpotCard } from '../components/stats/WeakSpotCard';
-import { UnavailableState } from '../components/team/UnavailableState';
 import { sumTotals } from '../functions/domain/totals.js';
 import { useCoachedPlayer } from '../hooks/coach/useCoachedPlayer';
 import { usePlayerZoneTotals } from '../hooks/coach/usePlayerZoneTotals';
@@ -24,7 +24,7 @@ import { combineResults } from '../hooks/useSubscription';
 import { useToday } from '../hooks/useToday';
 import { ROUTES } from '../navigation/routes';
 import { createRemovePlayerConfirmation } from '../utils/coach/confirmations';
-import { filterSessionsByPeriod, PERIODS } from '../utils/stats/periods';
+import { PERIODS } from '../utils/stats/periods';
 import { createWeakSpotWorkout } from '../utils/stats/weakSpot';
 
 const RECENT_SESSION_COUNT = 10;

@@ -1,3 +1,4 @@
+import { UnavailableState } from '../components/coach/UnavailableState';
 import { EmptyState } from '../components/feedback/EmptyState';
 import { RemoteFallback, StaleDataBanner } from '../components/feedback/RemoteStatus';
 import { Skeleton } from '../components/feedback/Skeleton';
@@ -5,7 +6,6 @@ import { NavigationBar } from '../components/layout/NavigationBar';
 import { Screen } from '../components/layout/Screen';
 import { SessionBreakdown } from '../components/session/SessionBreakdown';
 import { SessionHeader } from '../components/session/SessionHeader';
-import { UnavailableState } from '../components/team/UnavailableState';
 import { COLORS } from '../constants/theme';
 import { useCoachedPlayer } from '../hooks/coach/useCoachedPlayer';
 import { useReadableSessions } from '../hooks/coach/useReadableSessions';

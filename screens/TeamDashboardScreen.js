@@ -6,6 +6,7 @@ import { InvitePlayersCard } from '../components/coach/InvitePlayersCard';
 import { JoinCodeCard } from '../components/coach/JoinCodeCard';
 import { RosterRow } from '../components/coach/RosterRow';
 import { TeamStatsLink } from '../components/coach/TeamStatsLink';
+import { UnavailableState } from '../components/coach/UnavailableState';
 import { RemoteFallback, StaleDataBanner } from '../components/feedback/RemoteStatus';
 import { Skeleton } from '../components/feedback/Skeleton';
 import { NavigationBar } from '../components/layout/NavigationBar';
@@ -15,7 +16,6 @@ import { SectionHeader } from '../components/layout/SectionHeader';
 import { VirtualizedCardList } from '../components/layout/VirtualizedCardList';
 import { ActionSheet } from '../components/overlay/ActionSheet';
 import { ConfirmDialog } from '../components/overlay/ConfirmDialog';
-import { UnavailableState } from '../components/team/UnavailableState';
 import { useActiveAssignments } from '../hooks/assignments/useActiveAssignments';
 import { useCoachedTeam } from '../hooks/coach/useCoachedTeam';
 import { useInvitation } from '../hooks/coach/useInvitation';
@@ -42,7 +42,7 @@ export function TeamDashboardScreen({ navigation, route }) {
   const teamTotals = useTeamTotals(teamId, PERIODS.last7Days, rowCount);
   const active = useActiveAssignments(teamId);
   const { status, retry } = combineResults([coachedTeam, teamTotals, active]);
-  const { team, isTeamGone } = coachedTeam;
+  const { team, isTeamDeleted } = coachedTeam;
   const { players, sessions, totalsByPlayerId } = teamTotals;
   const { copyCode, shareCode } = useInvitation(team);
   const { askConfirmation, dialogProps } = useConfirmedRequest();
@@ -132,7 +132,7 @@ export function TeamDashboardScreen({ navigation, route }) {
   }
 
   function renderFallback() {
-    if (isTeamGone) return <UnavailableState subject="team" onBack={navigation.popToTop} />;
+    if (isTeamDeleted) return <UnavailableState subject="team" onBack={navigation.popToTop} />;
     return (
       <RemoteFallback
         status={status}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { RankingRow } from '../components/coach/RankingRow';
+import { UnavailableState } from '../components/coach/UnavailableState';
 import { PercentageFigure } from '../components/common/Figure';
 import { HeatLegend } from '../components/court/HeatLegend';
 import { HeatMap } from '../components/court/HeatMap';
@@ -15,7 +16,6 @@ import { SectionHeader } from '../components/layout/SectionHeader';
 import { VirtualizedCardList } from '../components/layout/VirtualizedCardList';
 import { PeriodChips } from '../components/stats/PeriodChips';
 import { ShootingSplits } from '../components/stats/ShootingSplits';
-import { UnavailableState } from '../components/team/UnavailableState';
 import { COLORS } from '../constants/theme';
 import { sumTotals, sumTotalsByKey } from '../functions/domain/totals.js';
 import { useCoachedTeam } from '../hooks/coach/useCoachedTeam';
@@ -34,7 +34,7 @@ export function TeamStatsScreen({ navigation, route }) {
   const { teamId } = route.params;
   const [period, setPeriod] = useState(PERIODS.last7Days);
   const [metric, setMetric] = useState(RANKING_METRICS.attempts);
-  const { teamName, isTeamGone } = useCoachedTeam(teamId);
+  const { teamName, isTeamDeleted } = useCoachedTeam(teamId);
   const { players, sessions, totalsByPlayerId, status, retry } = useTeamTotals(teamId, period);
   const zoneTotals = sumTotalsByKey((sessions ?? []).map((session) => session.zoneTotals));
   const hasShots = sessions?.length > 0;
@@ -73,7 +73,7 @@ export function TeamStatsScreen({ navigation, route }) {
     );
   }
 
-  if (isTeamGone) {
+  if (isTeamDeleted) {
     return (
       <Screen header={header}>
         <UnavailableState subject="team" onBack={navigation.popToTop} />

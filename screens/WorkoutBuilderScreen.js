@@ -1,11 +1,11 @@
 import { useRef } from 'react';
 
+import { UnavailableState } from '../components/coach/UnavailableState';
 import { DiscardChangesDialog } from '../components/form/DiscardChangesDialog';
 import { TextField } from '../components/form/TextField';
 import { NavigationBar } from '../components/layout/NavigationBar';
 import { Screen } from '../components/layout/Screen';
 import { SectionHeader } from '../components/layout/SectionHeader';
-import { UnavailableState } from '../components/team/UnavailableState';
 import { AssigneesField } from '../components/workoutBuilder/AssigneesField';
 import { DrillsField } from '../components/workoutBuilder/DrillsField';
 import { SaveFooter } from '../components/workoutBuilder/SaveFooter';
@@ -31,11 +31,11 @@ export function WorkoutBuilderScreen({ navigation, route }) {
   const { DatePicker } = useDependencies();
   const showToast = useToast();
   const scrollViewRef = useRef(null);
-  const { isTeamGone } = useCoachedTeam(teamId);
+  const { isTeamDeleted } = useCoachedTeam(teamId);
   const { control, handleSubmit, isDirty, setNameIfBlank, roster, today } = useWorkoutForm(
     route.params,
   );
-  const guard = useDiscardGuard(isDirty && !isTeamGone);
+  const guard = useDiscardGuard(isDirty && !isTeamDeleted);
 
   const saving = useAssignWorkout(teamId, (assignmentIds) => {
     const dayCount = assignmentIds.length;
@@ -59,7 +59,7 @@ export function WorkoutBuilderScreen({ navigation, route }) {
   }
 
   const header = <NavigationBar title="New Workout" onClose={navigation.goBack} />;
-  if (isTeamGone) {
+  if (isTeamDeleted) {
     return (
       <Screen header={header}>
         <UnavailableState subject="team" onBack={navigation.goBack} />

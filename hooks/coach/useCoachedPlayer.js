@@ -11,13 +11,13 @@ const RECENT_RANGE = { maxCount: 15 };
  * missingSubject is 'team' or 'player' once that has disappeared, otherwise null.
  */
 export function useCoachedPlayer(teamId, playerId) {
-  const { isTeamGone } = useCoachedTeam(teamId);
+  const { isTeamDeleted } = useCoachedTeam(teamId);
   const roster = useRoster(teamId);
   const player = roster.players?.find(({ userId }) => userId === playerId);
   const recent = useReadableSessions(player, RECENT_RANGE);
 
   let missingSubject = null;
-  if (isTeamGone) missingSubject = 'team';
+  if (isTeamDeleted) missingSubject = 'team';
   else if (roster.players && !player) missingSubject = 'player';
 
   return {

@@ -3,8 +3,8 @@ import { useMemberships } from '../useMemberships';
 import { useSubscription } from '../useSubscription';
 
 /**
- * Returns `{ team, teamName, isTeamGone, status, retry }`. team and teamName are undefined until
- * known. The team document decides isTeamGone, since memberships can lag behind a new team.
+ * Returns `{ team, teamName, isTeamDeleted, status, retry }`. team and teamName are undefined until
+ * known. The team document decides isTeamDeleted, since memberships can lag behind a new team.
  */
 export function useCoachedTeam(teamId) {
   const { data: team, status, retry } = useSubscription(createTeamSubscription(teamId));
@@ -14,7 +14,7 @@ export function useCoachedTeam(teamId) {
   return {
     team,
     teamName: team?.name ?? membership?.teamName,
-    isTeamGone: team === null,
+    isTeamDeleted: team === null,
     status,
     retry,
   };
