@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { useProfile } from '../hooks/account/useProfile';
 import { useIsLiveSessionRestored, useRestoredSession } from '../hooks/live/useRestoredSession';
-import { useProfile } from '../hooks/useProfile';
 import { CreateTeamScreen } from '../screens/CreateTeamScreen';
 import { EditProfileScreen } from '../screens/EditProfileScreen';
 import { JoinTeamScreen } from '../screens/JoinTeamScreen';

@@ -7,7 +7,7 @@ import { Screen } from '../components/layout/Screen';
 import { COLORS } from '../constants/theme';
 import { useAssignmentGroups } from '../hooks/assignments/useAssignmentGroups';
 import { useStartSession } from '../hooks/live/useStartSession';
-import { useMemberships } from '../hooks/useMemberships';
+import { useMemberships } from '../hooks/teams/useMemberships';
 import { useToday } from '../hooks/useToday';
 import { ROUTES } from '../navigation/routes';
 

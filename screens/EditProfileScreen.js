@@ -5,9 +5,9 @@ import { NavigationBar } from '../components/layout/NavigationBar';
 import { Screen } from '../components/layout/Screen';
 import { ScreenTitle } from '../components/layout/ScreenTitle';
 import { useToast } from '../contexts/ToastContext';
+import { useProfile } from '../hooks/account/useProfile';
 import { useProfileForm } from '../hooks/account/useProfileForm';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
-import { useProfile } from '../hooks/useProfile';
 
 export function EditProfileScreen({ navigation }) {
   const showToast = useToast();

@@ -13,6 +13,7 @@ import { QuickActions } from '../components/home/QuickActions';
 import { Screen } from '../components/layout/Screen';
 import { SectionHeader } from '../components/layout/SectionHeader';
 import { SessionRow } from '../components/session/SessionRow';
+import { useProfile } from '../hooks/account/useProfile';
 import { useCoachedTeamSummaries } from '../hooks/assignments/useCoachedTeamSummaries';
 import { useTodayAssignments } from '../hooks/assignments/useTodayAssignments';
 import { useHistoryNotices } from '../hooks/history/useHistoryNotices';
@@ -21,7 +22,6 @@ import { useSessionRowProps } from '../hooks/history/useSessionRowProps';
 import { useStartSession } from '../hooks/live/useStartSession';
 import { useOverview } from '../hooks/stats/useOverview';
 import { useNow } from '../hooks/useNow';
-import { useProfile } from '../hooks/useProfile';
 import { ROUTES } from '../navigation/routes';
 import { MINUTE_MS } from '../utils/dates';
 

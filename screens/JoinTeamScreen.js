@@ -13,8 +13,8 @@ import { JoinCodeInput } from '../components/teams/JoinCodeInput';
 import { SPACING } from '../constants/theme';
 import { useToast } from '../contexts/ToastContext';
 import { JOIN_CODE_LENGTH } from '../functions/domain/joinCode.js';
+import { useProfile } from '../hooks/account/useProfile';
 import { useJoinTeam } from '../hooks/teams/useJoinTeam';
-import { useProfile } from '../hooks/useProfile';
 import { ROUTES } from '../navigation/routes';
 import { openInTeamsTab } from '../navigation/tabActions';
 

@@ -13,8 +13,8 @@ import { ScreenTitle } from '../components/layout/ScreenTitle';
 import { COLORS, SIZES } from '../constants/theme';
 import { useAccountDeletion } from '../hooks/account/useAccountDeletion';
 import { useAccountStatus } from '../hooks/account/useAccountStatus';
+import { useProfile } from '../hooks/account/useProfile';
 import { useSignOut } from '../hooks/account/useSignOut';
-import { useProfile } from '../hooks/useProfile';
 
 function InterruptedDeletion() {
   const { errorMessage, resumeDeletion, postponeDeletion } = useAccountDeletion();

@@ -6,7 +6,7 @@ import { SessionBreakdown } from '../components/session/SessionBreakdown';
 import { SummaryHero } from '../components/session/SummaryHero';
 import { UploadStatusBanner } from '../components/session/UploadStatus';
 import { useSession } from '../hooks/session/useSession';
-import { useMemberships } from '../hooks/useMemberships';
+import { useMemberships } from '../hooks/teams/useMemberships';
 import { useWorkoutOutcome } from '../hooks/workouts/useWorkoutOutcome';
 import { ROUTES } from '../navigation/routes';
 

@@ -12,11 +12,11 @@ import { MembershipList } from '../components/settings/MembershipList';
 import { PreferenceList } from '../components/settings/PreferenceList';
 import { useAccountDeletion } from '../hooks/account/useAccountDeletion';
 import { usePreferences } from '../hooks/account/usePreferences';
+import { useProfile } from '../hooks/account/useProfile';
 import { useSignOut } from '../hooks/account/useSignOut';
 import { useSessionExport } from '../hooks/export/useSessionExport';
+import { useMemberships } from '../hooks/teams/useMemberships';
 import { useConfirmedRequest } from '../hooks/useConfirmedRequest';
-import { useMemberships } from '../hooks/useMemberships';
-import { useProfile } from '../hooks/useProfile';
 import { ROUTES } from '../navigation/routes';
 import { createLeaveTeamConfirmation } from '../utils/teams/confirmations';
 

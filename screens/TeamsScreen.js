@@ -12,7 +12,7 @@ import { JoinedTeamCard } from '../components/teams/JoinedTeamCard';
 import { COLORS } from '../constants/theme';
 import { useCoachedTeamSummaries } from '../hooks/assignments/useCoachedTeamSummaries';
 import { usePendingAssignments } from '../hooks/assignments/usePlayerAssignments';
-import { useMemberships } from '../hooks/useMemberships';
+import { useMemberships } from '../hooks/teams/useMemberships';
 import { ROUTES } from '../navigation/routes';
 
 function CoachedTeams({ onOpen }) {

@@ -4,7 +4,7 @@ import { useDependencies } from '../../contexts/DependenciesContext';
 import { selectIsHapticsEnabled, updatePreferences } from '../../store/account/preferencesSlice';
 import { saveProfile } from '../../store/account/profile';
 import { useOnlineAction } from '../useOnlineAction';
-import { useProfile } from '../useProfile';
+import { useProfile } from './useProfile';
 
 /** Returns the props of PreferenceList. isSharing changes only once the server has confirmed. */
 export function usePreferences() {

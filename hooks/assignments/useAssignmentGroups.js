@@ -5,9 +5,9 @@ import {
   createOwnExpiredSubscription,
 } from '../../store/assignments/playerSubscriptions';
 import { groupAssignments } from '../../utils/assignments/playerAssignments';
+import { usePagedSubscription } from '../usePagedSubscription';
 import { combineResults } from '../useSubscription';
 import { useToday } from '../useToday';
-import { usePagedSubscription } from './usePagedSubscription';
 import { usePlayerAssignments } from './usePlayerAssignments';
 
 const EXPIRED_PAGE_SIZE = 5;

@@ -4,8 +4,8 @@ import {
 } from '../../store/assignments/coachSubscriptions';
 import { createAssigneeResults } from '../../utils/assignments/assigneeResults';
 import { MINUTE_MS } from '../../utils/dates';
+import { useRoster } from '../teams/useRoster';
 import { useNow } from '../useNow';
-import { useRoster } from '../useRoster';
 import { combineResults, useSubscriptions } from '../useSubscription';
 
 /**

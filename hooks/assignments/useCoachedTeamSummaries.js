@@ -1,6 +1,6 @@
 import { createTodayProgressSubscriptions } from '../../store/assignments/coachSubscriptions';
 import { countCompletion } from '../../utils/assignments/teamAssignments';
-import { useMemberships } from '../useMemberships';
+import { useMemberships } from '../teams/useMemberships';
 import { useSubscriptions } from '../useSubscription';
 import { useToday } from '../useToday';
 

@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 
 import { createLatestAssignmentsSubscription } from '../../store/assignments/coachSubscriptions';
 import { pickPastAssignments } from '../../utils/assignments/teamAssignments';
+import { usePagedSubscription } from '../usePagedSubscription';
 import { combineResults } from '../useSubscription';
 import { useToday } from '../useToday';
 import { useActiveAssignments } from './useActiveAssignments';
-import { usePagedSubscription } from './usePagedSubscription';
 
 const PAGE_SIZE = 20;
 

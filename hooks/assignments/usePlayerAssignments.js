@@ -6,7 +6,7 @@ import { createOwnActiveSubscriptions } from '../../store/assignments/playerSubs
 import { selectSessionsByAssignmentId } from '../../store/sessions/sessionSelectors';
 import { selectHistoryStatus } from '../../store/stats/historyStatus';
 import { createPlayerAssignments } from '../../utils/assignments/playerAssignments';
-import { useMemberships } from '../useMemberships';
+import { useMemberships } from '../teams/useMemberships';
 import { combineResults, useSubscriptions } from '../useSubscription';
 import { useToday } from '../useToday';
 

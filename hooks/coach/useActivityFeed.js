@@ -1,6 +1,6 @@
 import { createEventsSubscription } from '../../store/teams/teamSubscriptions';
 import { createFeedSections } from '../../utils/coach/feed';
-import { useRoster } from '../useRoster';
+import { useRoster } from '../teams/useRoster';
 import { combineResults, useSubscription } from '../useSubscription';
 
 /** Returns `{ sections, status, retry }`. sections is undefined until events and names are known. */

@@ -1,4 +1,4 @@
-import { useRoster } from '../useRoster';
+import { useRoster } from '../teams/useRoster';
 import { combineResults } from '../useSubscription';
 import { useCoachedTeam } from './useCoachedTeam';
 import { useReadableSessions } from './useReadableSessions';

@@ -1,5 +1,5 @@
 import { createTeamSubscription } from '../../store/teams/teamSubscriptions';
-import { useMemberships } from '../useMemberships';
+import { useMemberships } from '../teams/useMemberships';
 import { useSubscription } from '../useSubscription';
 
 /**

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { clearTeamCache, createEventsSubscription } from '../../store/teams/teamSubscriptions';
-import { useMemberships } from '../useMemberships';
+import { useMemberships } from '../teams/useMemberships';
 import { useRetainedSubscriptions } from '../useSubscription';
 
 function listCoachedTeamIds(memberships) {

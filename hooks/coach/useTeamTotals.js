@@ -1,7 +1,7 @@
 import { EMPTY_TOTALS, sumTotalsByKey } from '../../functions/domain/totals.js';
 import { createPlayerSessionSubscriptions } from '../../store/teams/teamSubscriptions';
 import { filterSessionsByPeriod, getPeriodRange } from '../../utils/stats/periods';
-import { useRoster } from '../useRoster';
+import { useRoster } from '../teams/useRoster';
 import { combineResults, useSubscriptions } from '../useSubscription';
 import { useToday } from '../useToday';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { ALL_TIME_FILTER } from '../../utils/stats/filters';
-import { useMemberships } from '../useMemberships';
+import { useMemberships } from '../teams/useMemberships';
 
 /**
  * Returns `{ filter, setFilter, teams }`, where teams are the user's memberships as a player.

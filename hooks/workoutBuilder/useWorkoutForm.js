@@ -5,7 +5,7 @@ import {
   createWorkoutFormSchema,
   createWorkoutFormValues,
 } from '../../utils/workoutBuilder/workoutForm';
-import { useRoster } from '../useRoster';
+import { useRoster } from '../teams/useRoster';
 import { useToday } from '../useToday';
 
 /** The Workout Builder's form, filled in from the optional workout and assigneeIds. */

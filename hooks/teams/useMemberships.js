@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
-import { MEMBERSHIPS_SUBSCRIPTION } from '../store/teams/membershipSubscriptions';
-import { compareNames } from '../utils/format';
-import { useSubscription } from './useSubscription';
+import { MEMBERSHIPS_SUBSCRIPTION } from '../../store/teams/membershipSubscriptions';
+import { compareNames } from '../../utils/format';
+import { useSubscription } from '../useSubscription';
 
 /** Returns the user's active memberships, ordered by team name. memberships is undefined until known. */
 export function useMemberships() {

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-import { useSubscription } from '../useSubscription';
+import { useSubscription } from './useSubscription';
 
 /**
  * Subscribes to createSubscription({ maxCount, isFirstPage }), and doubles maxCount on loadMore.

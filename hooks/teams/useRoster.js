@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
-import { createRosterSubscription } from '../store/teams/membershipSubscriptions';
-import { compareNames } from '../utils/format';
-import { useSubscription } from './useSubscription';
+import { createRosterSubscription } from '../../store/teams/membershipSubscriptions';
+import { compareNames } from '../../utils/format';
+import { useSubscription } from '../useSubscription';
 
 /** Returns the memberships of a coached team's active players, by name. players is undefined until known. */
 export function useRoster(teamId) {

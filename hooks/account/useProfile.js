@@ -1,6 +1,6 @@
-import { PROFILE_SUBSCRIPTION } from '../store/account/profile';
-import { useAccountStatus } from './account/useAccountStatus';
-import { useSubscription } from './useSubscription';
+import { PROFILE_SUBSCRIPTION } from '../../store/account/profile';
+import { useSubscription } from '../useSubscription';
+import { useAccountStatus } from './useAccountStatus';
 
 /**
  * profile is null when the server confirms that none exists. It is undefined until known, and
