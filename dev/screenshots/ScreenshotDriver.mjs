@@ -54,7 +54,7 @@ export class ScreenshotDriver extends AppDriver {
       await this.waitForIdle();
       if (!state.includes('loading')) await this.#waitForContent(state);
       if (scrollTo) await this.#scroll(scrollTo);
-      await this.writePicture(`${screen}-${state}-${viewport.width}.png`);
+      await this.writeScreenshot(`${screen}-${state}-${viewport.width}.png`);
     }
     await this.page.setViewportSize(this.viewports[0]);
   }
@@ -86,7 +86,7 @@ export class ScreenshotDriver extends AppDriver {
     await this.waitForIdle();
   }
 
-  async writePicture(fileName) {
+  async writeScreenshot(fileName) {
     await this.page.screenshot({ path: path.join(this.outputDirectory, fileName) });
     this.fileNames.push(fileName);
   }

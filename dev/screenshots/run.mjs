@@ -60,7 +60,7 @@ async function runScenario(browser, { name, screenName, runSteps }, options) {
     await runSteps(app, new Seeder());
   } catch (error) {
     problems.push(describeFailure(error));
-    await app.writePicture(failureFileName);
+    await app.writeScreenshot(failureFileName);
   }
   problems.push(...new Set(app.consoleProblems.map((text) => text.slice(0, MAX_PROBLEM_LENGTH))));
   await app.close();

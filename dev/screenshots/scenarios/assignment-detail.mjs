@@ -1,15 +1,8 @@
-import { openTeamFromHome, seedSmallTeam } from '../steps/assignments.mjs';
-
-async function launchOnDashboard(app, accountName) {
-  const { team, assignments } = await app.launch(accountName);
-  await openTeamFromHome(app, team);
-  await app.waitForText(/Due today/);
-  return assignments;
-}
+import { launchOnLoadedDashboard, openTeamFromHome, seedSmallTeam } from '../steps/coach.mjs';
 
 export const scenarios = {
   async full(app) {
-    const assignments = await launchOnDashboard(app, 'coach');
+    const { assignments } = await launchOnLoadedDashboard(app);
     await app.tap(/Due today/);
     await app.waitForText('Not started');
     await app.capture('full');
@@ -32,7 +25,7 @@ export const scenarios = {
   async extreme(app) {
     // The emulator first answers the dashboard's session queries for 100 players.
     app.context.setDefaultTimeout(60_000);
-    await launchOnDashboard(app, 'extremeCoach');
+    await launchOnLoadedDashboard(app, 'extremeCoach');
     await app.tap(/Due today/);
     await app.waitForText('Not started');
     await app.capture('extreme');
@@ -53,7 +46,7 @@ export const scenarios = {
   },
 
   async loading(app) {
-    await launchOnDashboard(app, 'coach');
+    await launchOnLoadedDashboard(app);
     await app.hangRequests('reads:progress');
     await app.tap(/Due today/);
     await app.capture('loading');
@@ -62,7 +55,7 @@ export const scenarios = {
   },
 
   async error(app) {
-    await launchOnDashboard(app, 'coach');
+    await launchOnLoadedDashboard(app);
     await app.failRequests('reads:progress');
     await app.tap(/Due today/);
     await app.waitForText("Couldn't load this assignment");

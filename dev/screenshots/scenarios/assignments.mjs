@@ -1,4 +1,4 @@
-import { seedSmallTeam } from '../steps/assignments.mjs';
+import { seedSmallTeam } from '../steps/coach.mjs';
 
 export const scenarios = {
   async full(app) {

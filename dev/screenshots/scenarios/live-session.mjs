@@ -1,5 +1,12 @@
 import { MAX_SESSION_ENTRIES } from '../../../functions/domain/limits.js';
-import { disableDismissalTimeouts, logSet, logShots, selectZone } from '../steps/liveSession.mjs';
+import {
+  disableDismissalTimeouts,
+  logSet,
+  logShots,
+  selectZone,
+  startAssignedSession,
+  startFreeSession,
+} from '../steps/liveSession.mjs';
 
 const MINUTE_MS = 60_000;
 
@@ -16,11 +23,6 @@ function repeatFirstEntry(entryCount) {
 function corruptSecondEntry() {
   const secondKey = Object.keys(sessionStorage).find((key) => /:entry:.*:1$/.test(key));
   sessionStorage.setItem(secondKey, '{');
-}
-
-async function startFreeSession(app, seeder) {
-  await app.launch(await seeder.createUser());
-  await app.tap('Start Free Session');
 }
 
 export const scenarios = {
@@ -51,11 +53,7 @@ export const scenarios = {
   },
 
   async assigned(app, seeder) {
-    const team = await seeder.createTeam(await seeder.createUser());
-    const player = await seeder.createPlayer(team);
-    await seeder.createAssignment(team);
-    await app.launch(player);
-    await app.tap('Start Corner Threes');
+    await startAssignedSession(app, seeder);
     await app.capture('assigned-start');
 
     await logSet(app, 9, { attempts: 14, makes: 7 });

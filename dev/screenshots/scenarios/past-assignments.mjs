@@ -1,14 +1,8 @@
-import { openTeamFromHome, seedSmallTeam } from '../steps/assignments.mjs';
-
-async function launchOnDashboard(app) {
-  const { team } = await app.launch('coach');
-  await openTeamFromHome(app, team);
-  await app.waitForText(/Due today/);
-}
+import { launchOnLoadedDashboard, openTeamFromHome, seedSmallTeam } from '../steps/coach.mjs';
 
 export const scenarios = {
   async full(app) {
-    await launchOnDashboard(app);
+    await launchOnLoadedDashboard(app);
     await app.tap('Past assignments');
     await app.capture('full');
     await app.goOffline();
@@ -41,14 +35,14 @@ export const scenarios = {
   },
 
   async loading(app) {
-    await launchOnDashboard(app);
+    await launchOnLoadedDashboard(app);
     await app.hangRequests('reads:assignments');
     await app.tap('Past assignments');
     await app.capture('loading');
   },
 
   async error(app) {
-    await launchOnDashboard(app);
+    await launchOnLoadedDashboard(app);
     await app.failRequests('reads:assignments');
     await app.tap('Past assignments');
     await app.waitForText("Couldn't load past assignments");

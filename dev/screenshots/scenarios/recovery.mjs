@@ -1,9 +1,8 @@
-import { logShots } from '../steps/liveSession.mjs';
+import { logShots, startFreeSession } from '../steps/liveSession.mjs';
 
 export const scenarios = {
   async error(app, seeder) {
-    await app.launch(await seeder.createUser());
-    await app.tap('Start Free Session');
+    await startFreeSession(app, seeder);
     await logShots(app, 11, ['Make']);
     // The session clock's next tick throws.
     await app.setRenderFailing();

@@ -1,7 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { firestore } from '../../seed/admin.mjs';
-import { logSet } from '../steps/liveSession.mjs';
+import { logSet, startFreeSession } from '../steps/liveSession.mjs';
 
 async function openSession(app, name) {
   await app.tap('History');
@@ -30,8 +30,7 @@ export const scenarios = {
   },
 
   async offline(app, seeder) {
-    await app.launch(await seeder.createUser());
-    await app.tap('Start Free Session');
+    await startFreeSession(app, seeder);
     await app.goOffline();
     await logSet(app, 10, { attempts: 25, makes: 11 });
     await app.tap('Finish');

@@ -1,5 +1,5 @@
 import { BUILT_IN_WORKOUTS } from '../../../constants/builtInWorkouts.js';
-import { logSet, logShots } from '../steps/liveSession.mjs';
+import { logSet, logShots, startAssignedSession, startFreeSession } from '../steps/liveSession.mjs';
 
 const SESSION_DURATION_MS = 24 * 60_000;
 
@@ -11,8 +11,7 @@ async function finishSession(app) {
 
 export const scenarios = {
   async free(app, seeder) {
-    await app.launch(await seeder.createUser());
-    await app.tap('Start Free Session');
+    await startFreeSession(app, seeder);
     await logShots(app, 11, ['Make', 'Miss', 'Make']);
     await logSet(app, 4, { attempts: 20, makes: 9 });
     await finishSession(app);
@@ -31,11 +30,7 @@ export const scenarios = {
   },
 
   async assigned(app, seeder) {
-    const team = await seeder.createTeam(await seeder.createUser());
-    const player = await seeder.createPlayer(team);
-    await seeder.createAssignment(team);
-    await app.launch(player);
-    await app.tap('Start Corner Threes');
+    await startAssignedSession(app, seeder);
     await logSet(app, 9, { attempts: 20, makes: 12 });
     await logSet(app, 11, { attempts: 5, makes: 1 });
     await finishSession(app);

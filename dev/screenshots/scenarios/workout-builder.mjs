@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { openTeamFromHome, seedSmallTeam } from '../steps/assignments.mjs';
+import { openTeamFromHome, seedSmallTeam } from '../steps/coach.mjs';
 
 const LARGEST_WORKOUT = {
   name: 'Wednesday Morning Championship Marathons',

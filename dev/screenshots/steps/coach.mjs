@@ -1,9 +1,27 @@
-import { openTeamFromHome, seedSmallTeam } from './assignments.mjs';
+/** Opens the dashboard of team from the coach's Home. */
+export async function openTeamFromHome(app, team) {
+  await app.tap(team.name);
+  await app.waitForText('New Workout');
+}
+
+/** Creates a coach with a team of one player. */
+export async function seedSmallTeam(seeder) {
+  const coach = await seeder.createUser({ displayName: 'Coach Rivera' });
+  const team = await seeder.createTeam(coach);
+  return { coach, team, player: await seeder.createPlayer(team) };
+}
 
 /** Launches as the named coach account and opens Team Dashboard. Resolves to the account's data. */
 export async function launchOnDashboard(app, accountName = 'coach') {
   const data = await app.launch(accountName);
   await openTeamFromHome(app, data.team);
+  return data;
+}
+
+/** Like launchOnDashboard, but resolves only once the active assignments are listed. */
+export async function launchOnLoadedDashboard(app, accountName) {
+  const data = await launchOnDashboard(app, accountName);
+  await app.waitForText(/Due today/);
   return data;
 }
 

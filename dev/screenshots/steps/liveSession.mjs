@@ -1,5 +1,20 @@
 import { getZone } from '../../../functions/domain/zones.js';
 
+/** Launches as a new user and opens Live Session. */
+export async function startFreeSession(app, seeder) {
+  await app.launch(await seeder.createUser());
+  await app.tap('Start Free Session');
+}
+
+/** Launches as a new player and opens Live Session on the Corner Threes assignment. */
+export async function startAssignedSession(app, seeder) {
+  const team = await seeder.createTeam(await seeder.createUser());
+  const player = await seeder.createPlayer(team);
+  await seeder.createAssignment(team);
+  await app.launch(player);
+  await app.tap('Start Corner Threes');
+}
+
 export async function selectZone(app, zoneId) {
   await app.tap(`${getZone(zoneId).name},`);
 }
