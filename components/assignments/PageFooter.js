@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { Button } from '../common/Button';
+import { SectionFallback } from '../feedback/RemoteStatus';
 
 /** The end of a paged list. page is the result of usePagedSubscription. */
 export function PageFooter({ page, accessibilityLabel }) {
