@@ -58,8 +58,15 @@ export function SectionFallback({
   return children;
 }
 
+export const STALE_DATA_MESSAGE = 'Not live — reconnecting';
+
+/** Returns whether a subscription with status has stopped receiving changes. */
+export function isStale(status) {
+  return status === 'offline' || status === 'error';
+}
+
 /** Appears above content that is shown but no longer updates. */
 export function StaleDataBanner({ status, style }) {
-  if (status !== 'offline' && status !== 'error') return null;
-  return <Banner variant="offline" message="Not live — reconnecting" style={style} />;
+  if (!isStale(status)) return null;
+  return <Banner variant="offline" message={STALE_DATA_MESSAGE} style={style} />;
 }

@@ -6,9 +6,10 @@ import { Card } from '../common/Card';
 import { CardHeading } from '../common/CardHeading';
 import { Icon } from '../common/Icon';
 import { ProgressBar } from '../common/ProgressBar';
+import { isStale, STALE_DATA_MESSAGE } from '../feedback/RemoteStatus';
 
 function getSubtitle({ completion, status }) {
-  if (status === 'offline' || status === 'error') return 'Not live — reconnecting';
+  if (isStale(status)) return STALE_DATA_MESSAGE;
   if (!completion) return "Loading today's progress…";
   if (completion.workoutCount === 0) return 'Nothing due today';
   return `${formatQuantity(completion.workoutCount, 'workout')} today`;
