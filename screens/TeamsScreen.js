@@ -11,7 +11,7 @@ import { CoachedTeamCard } from '../components/teams/CoachedTeamCard';
 import { JoinedTeamCard } from '../components/teams/JoinedTeamCard';
 import { COLORS } from '../constants/theme';
 import { useCoachedTeamSummaries } from '../hooks/assignments/useCoachedTeamSummaries';
-import { usePendingAssignments } from '../hooks/assignments/usePlayerAssignments';
+import { usePendingAssignments } from '../hooks/assignments/usePendingAssignments';
 import { useMemberships } from '../hooks/teams/useMemberships';
 import { ROUTES } from '../navigation/routes';
 

@@ -7,7 +7,7 @@ import { Screen } from '../components/layout/Screen';
 import { WorkoutCard } from '../components/workouts/WorkoutCard';
 import { WorkoutSheet } from '../components/workouts/WorkoutSheet';
 import { BUILT_IN_WORKOUTS } from '../constants/builtInWorkouts';
-import { usePartialHistoryNotice } from '../hooks/history/useHistoryNotices';
+import { usePartialHistoryNotice } from '../hooks/history/usePartialHistoryNotice';
 import { useStartSession } from '../hooks/live/useStartSession';
 import { useBuiltInWorkouts } from '../hooks/workouts/useBuiltInWorkouts';
 

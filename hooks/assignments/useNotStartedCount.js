@@ -1,4 +1,4 @@
-import { usePendingAssignments } from './usePlayerAssignments';
+import { usePendingAssignments } from './usePendingAssignments';
 
 /** Returns the number of the user's active assignments that have no shots yet. */
 export function useNotStartedCount() {

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
-import { isExpired } from '../../functions/domain/assignments.js';
 import { createOwnActiveSubscriptions } from '../../store/assignments/playerSubscriptions';
 import { selectSessionsByAssignmentId } from '../../store/sessions/sessionSelectors';
 import { selectHistoryStatus } from '../../store/stats/historyStatus';
@@ -43,11 +42,4 @@ export function usePlayerAssignments(pastRecords = NO_RECORDS) {
     today,
     ...combineResults([membershipsResult, activeResult]),
   };
-}
-
-/** Like usePlayerAssignments, without those that have expired or that this device has completed. */
-export function usePendingAssignments() {
-  const { assignments, today, ...result } = usePlayerAssignments();
-  const isPending = ({ state, dueDate }) => state !== 'completed' && !isExpired(dueDate, today);
-  return { assignments: assignments?.filter(isPending), today, ...result };
 }

@@ -1,5 +1,5 @@
 import { pickTodayAssignments } from '../../utils/assignments/playerAssignments';
-import { usePendingAssignments } from './usePlayerAssignments';
+import { usePendingAssignments } from './usePendingAssignments';
 
 /** Returns the data props of TodayAssignments. assignments is undefined until known. */
 export function useTodayAssignments() {
