@@ -1,4 +1,4 @@
-// From Google's sign-in branding guidelines, which allow no other colours.
+// From Google's sign-in branding guidelines, which allow no other colors.
 export const GOOGLE_BUTTON_COLORS = { fill: '#FFFFFF', stroke: '#747775', text: '#1F1F1F' };
 
 /** The standard "G" in a 48 × 48 view box. */

@@ -33,7 +33,7 @@ export const COURT_COLORS = {
 /** Gold, silver and bronze, for ranks 1 to 3. */
 export const MEDAL_COLORS = [COLORS.warning, '#D4D4D8', '#E09A62'];
 
-/** Heat map colours from the lowest band to the highest, each with a readable label colour. */
+/** Heat map colors from the lowest band to the highest, each with a readable label color. */
 export const HEAT_COLORS = [
   { fill: '#1F4E8C', text: COLORS.text },
   { fill: '#7FB2E5', text: COLORS.textOnAccent },

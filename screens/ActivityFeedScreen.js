@@ -30,7 +30,7 @@ export function ActivityFeedScreen({ navigation, route }) {
 
   function renderFallback() {
     if (isTeamDeleted) return <UnavailableState subject="team" onBack={navigation.popToTop} />;
-    if (!sections)
+    if (!sections) {
       return (
         <RemoteFallback
           status={status}
@@ -39,6 +39,7 @@ export function ActivityFeedScreen({ navigation, route }) {
           onRetry={retry}
         />
       );
+    }
     return (
       <EmptyState
         icon="pulse"

@@ -87,8 +87,9 @@ export function PlayerDetailScreen({ navigation, route }) {
   }
 
   function renderSessions() {
-    if (!recentSessions)
+    if (!recentSessions) {
       return renderFallback(<Skeleton blockHeights={[44, 'court']} rowCount={2} />);
+    }
     if (recentSessions.length === 0) {
       return (
         <EmptyState

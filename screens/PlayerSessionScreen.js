@@ -25,9 +25,10 @@ export function PlayerSessionScreen({ navigation, route }) {
   const { status, retry } = combineResults([coachedPlayer, linked]);
 
   function renderContent() {
-    if (missingSubject)
+    if (missingSubject) {
       return <UnavailableState subject={missingSubject} onBack={navigation.popToTop} />;
-    if (!recentSessions)
+    }
+    if (!recentSessions) {
       return (
         <RemoteFallback
           status={status}
@@ -36,6 +37,7 @@ export function PlayerSessionScreen({ navigation, route }) {
           onRetry={retry}
         />
       );
+    }
     if (!session) {
       return (
         <EmptyState

@@ -41,7 +41,7 @@ export function TeamStatsScreen({ navigation, route }) {
   const header = <NavigationBar title={teamName} onBack={navigation.goBack} />;
 
   function renderTotals() {
-    if (!sessions)
+    if (!sessions) {
       return (
         <RemoteFallback
           status={status}
@@ -50,6 +50,7 @@ export function TeamStatsScreen({ navigation, route }) {
           onRetry={retry}
         />
       );
+    }
     if (!hasShots) {
       return (
         <EmptyState

@@ -21,8 +21,9 @@ import { openInCurrentTab } from '../navigation/tabActions';
 
 function getDiscardMessage({ isPending, assignedDates }) {
   if (isPending) return "It's still being saved. If that fails, what you entered will be lost.";
-  if (assignedDates.length > 0)
+  if (assignedDates.length > 0) {
     return "The days already assigned stay. The others won't be assigned.";
+  }
   return "It hasn't been assigned, so what you entered will be lost.";
 }
 

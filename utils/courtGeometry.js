@@ -32,8 +32,9 @@ export function findZoneAtPoint(x, y) {
  */
 export function fitLabelText(text, maxWidth, { fontSize, characterWidth }) {
   const getFittingSize = (line) => Math.min(fontSize, maxWidth / (line.length * characterWidth));
-  if (getFittingSize(text) >= fontSize * MIN_LABEL_FONT_SCALE)
+  if (getFittingSize(text) >= fontSize * MIN_LABEL_FONT_SCALE) {
     return { text, fontSize: getFittingSize(text) };
+  }
 
   const wrappedText = text.replace('/', '/\n');
   return { text: wrappedText, fontSize: Math.min(...wrappedText.split(/\s/).map(getFittingSize)) };

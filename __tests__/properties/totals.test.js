@@ -33,8 +33,9 @@ function updateExpectedEntries(entries, store, command) {
   if (command.type === 'undo') entries.pop();
   if (zoneId === null) return;
   if (command.type === 'set') entries.push({ ...target, ...command.counts });
-  if (command.type === 'shot')
+  if (command.type === 'shot') {
     entries.push({ ...target, attempts: 1, makes: Number(command.isMake) });
+  }
 }
 
 test('totals equal a recount of the entries after any entries, drill changes and Undo', () => {

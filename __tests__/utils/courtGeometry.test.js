@@ -29,7 +29,7 @@ function isOnBoundary(x, y) {
   return new Set(zoneIds).size > 1;
 }
 
-/** Returns the drawn zones under the corners, edge midpoints and centre of a box on zoneId's label. */
+/** Returns the drawn zones under the corners, edge midpoints and center of a box on zoneId's label. */
 function listZonesUnderBox(zoneId, width, height) {
   const { labelX, labelY } = ZONE_SHAPES[zoneId];
   const fractions = [-0.5, 0, 0.5];
@@ -47,8 +47,9 @@ describe('findZoneAtPoint', () => {
       for (let y = 0.5; y < COURT_HEIGHT; y += 7) {
         const drawnZoneIds = listDrawnZones([x, y]);
         const hitZoneId = findZoneAtPoint(x, y);
-        if (drawnZoneIds.join() !== String(hitZoneId))
+        if (drawnZoneIds.join() !== String(hitZoneId)) {
           mismatches.push({ x, y, drawnZoneIds, hitZoneId });
+        }
       }
     }
 

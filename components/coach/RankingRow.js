@@ -27,10 +27,12 @@ function Rank({ rank }) {
 
 function getResultProps({ totals, rank }, metric) {
   if (totals.attempts === 0) return { subtitle: 'No shots' };
-  if (rank === null)
+  if (rank === null) {
     return { subtitle: `${formatQuantity(totals.attempts, 'shot')}, needs ${metric.minAttempts}` };
-  if (metric === RANKING_METRICS.percentage)
+  }
+  if (metric === RANKING_METRICS.percentage) {
     return { subtitle: formatTotals(totals), trailing: <PercentageFigure totals={totals} /> };
+  }
   return {
     subtitle: `${formatQuantity(totals.makes, 'make')} · ${formatPercentage(totals)}`,
     trailing: <Figure value={formatCount(totals.attempts)} />,

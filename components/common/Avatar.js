@@ -19,7 +19,7 @@ function getAvatarColor(name) {
   return AVATAR_COLORS[codePointSum % AVATAR_COLORS.length];
 }
 
-/** The initials of a player or team. A name has the same colour on every screen. */
+/** The initials of a player or team. A name has the same color on every screen. */
 export function Avatar({ name, size = SIZES.iconSquare }) {
   const color = getAvatarColor(name);
   return (

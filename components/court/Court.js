@@ -9,7 +9,7 @@ import { CourtDrawing } from './CourtDrawing';
 import { ZoneLabel } from './ZoneLabel';
 
 /**
- * The labelled court for logging, heat maps and picking zones. width defaults to the screen's
+ * The labeled court for logging, heat maps and picking zones. width defaults to the screen's
  * content width. With onZonePress, touches are hit-tested by geometry and each label is a button.
  *
  * getZoneAppearance(zoneId) returns only primitive values, so that unchanged zones do not render

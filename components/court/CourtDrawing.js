@@ -45,7 +45,7 @@ const CourtLines = memo(function CourtLines({ variant }) {
   );
 });
 
-/** Draws the court, with the colour getFill(zoneId) in each zone. variant is 'heat' or 'floor'. */
+/** Draws the court, with the color getFill(zoneId) in each zone. variant is 'heat' or 'floor'. */
 export function CourtDrawing({ width, getFill, variant = 'heat', borderRadius = RADII.court }) {
   return (
     <View aria-hidden style={[styles.frame, { width, borderRadius }]}>

@@ -5,7 +5,7 @@ import { getHeatColor } from '../../utils/heatScale';
 import { CourtDrawing } from './CourtDrawing';
 
 /**
- * A court without labels. It highlights zoneIds, or colours by FG% each zone of zoneTotals that has
+ * A court without labels. It highlights zoneIds, or colors by FG% each zone of zoneTotals that has
  * at least minAttempts.
  */
 export const CourtThumbnail = memo(function CourtThumbnail({

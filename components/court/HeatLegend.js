@@ -4,7 +4,7 @@ import { COLORS, COURT_COLORS, HEAT_COLORS, RADII, SPACING } from '../../constan
 import { HEAT_BAND_LABELS } from '../../utils/heatScale';
 import { AppText } from '../common/AppText';
 
-/** Explains a heat map's colours. bandLabels has one label for each of HEAT_COLORS. */
+/** Explains a heat map's colors. bandLabels has one label for each of HEAT_COLORS. */
 export function HeatLegend({ bandLabels = HEAT_BAND_LABELS }) {
   const items = [
     ...bandLabels.map((label, index) => ({ label, fill: HEAT_COLORS[index].fill })),

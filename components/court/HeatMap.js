@@ -43,12 +43,14 @@ export function HeatMap({
 }) {
   function getZoneAppearance(zoneId) {
     const totals = zoneTotals[zoneId] ?? EMPTY_TOTALS;
-    if (!isSingleSession && totals.attempts < MIN_SAMPLE_ATTEMPTS)
+    if (!isSingleSession && totals.attempts < MIN_SAMPLE_ATTEMPTS) {
       return getLowSampleAppearance(totals);
+    }
 
     const description = describeTotals(totals);
-    if (totals.attempts === 0)
+    if (totals.attempts === 0) {
       return { ...GREY_ZONE, headline: NO_VALUE, isSmall: true, description };
+    }
 
     if (isComparedWithPros) return getProComparisonAppearance(zoneId, totals);
 

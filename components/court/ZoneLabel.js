@@ -25,7 +25,7 @@ function LabelText({ fittedText, scale, style, suffix }) {
   );
 }
 
-/** A zone's text and its accessibility element, centred on the zone's label point. */
+/** A zone's text and its accessibility element, centered on the zone's label point. */
 export const ZoneLabel = memo(function ZoneLabel({
   zoneId,
   scale,

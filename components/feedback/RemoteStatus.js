@@ -42,8 +42,9 @@ export function SectionFallback({
   style,
   children,
 }) {
-  if (status === 'offline')
+  if (status === 'offline') {
     return <Banner variant="offline" message={offlineMessage} style={style} />;
+  }
   if (status === 'error') {
     return (
       <Banner

@@ -7,7 +7,7 @@ import { COLORS, MAX_FONT_SCALE, RADII, SPACING } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { FieldError } from './FieldError';
 
-/** A labelled text input for the field `name` of a react-hook-form control, with its error beneath. */
+/** A labeled text input for the field `name` of a react-hook-form control, with its error beneath. */
 export function TextField({ control, name, label, hint, style, ...inputProps }) {
   const {
     field: { ref, value, onChange },

@@ -6,7 +6,7 @@ import { IconButton } from '../common/IconButton';
 
 const SIDE_WIDTH = 96;
 
-/** Close and Finish, with children centred between them. */
+/** Close and Finish, with children centered between them. */
 export function LiveHeader({ canFinish, isFinishSuggested, onClose, onFinish, children }) {
   return (
     <View style={styles.bar}>

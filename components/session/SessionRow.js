@@ -11,8 +11,9 @@ import { UPLOAD_STATUS_PILLS } from './UploadStatus';
 
 function getStatusPill(session, isUploadRejected) {
   if (isUploadRejected) return UPLOAD_STATUS_PILLS.rejected;
-  if (session.endedAt === null)
+  if (session.endedAt === null) {
     return { label: 'Unfinished', icon: 'progress-clock', color: COLORS.assigned };
+  }
   if (session.syncState === 'local') return UPLOAD_STATUS_PILLS.offline;
   return null;
 }

@@ -7,7 +7,7 @@ import { ListRow } from '../common/ListRow';
 import { TotalsFigure } from '../common/TotalsFigure';
 import { CourtThumbnail } from '../court/CourtThumbnail';
 
-/** The zone that mirrors zoneId, or nothing for a centre zone. onPress receives the mirrored id. */
+/** The zone that mirrors zoneId, or nothing for a center zone. onPress receives the mirrored id. */
 export function MirrorComparison({ zoneId, zoneTotals, onPress }) {
   const mirroredZoneId = getMirroredZoneId(zoneId);
   if (mirroredZoneId === null) return null;

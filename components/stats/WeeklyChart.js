@@ -37,7 +37,7 @@ export function WeeklyChart({ weeks, width }) {
   const points = percentages.map((percentage, index) =>
     percentage === null ? null : { x: getX(index), y: getY(percentage) },
   );
-  const isLabelled = (index) => (lastIndex - index) % 2 === 0;
+  const isLabeled = (index) => (lastIndex - index) % 2 === 0;
   const description = weeks
     .map((week) => `Week of ${formatWeek(week)}, ${describeTotals(week.totals)}`)
     .join('. ');
@@ -81,7 +81,7 @@ export function WeeklyChart({ weeks, width }) {
       ))}
       {weeks.map(
         (week, index) =>
-          isLabelled(index) && (
+          isLabeled(index) && (
             <AxisLabel
               key={week.startDate}
               align="center"

@@ -6,7 +6,7 @@ import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { PressableScale } from '../common/PressableScale';
 
-/** Looks like a TextField, but opens a picker. With onClear, a button labelled clearLabel replaces icon. */
+/** Looks like a TextField, but opens a picker. With onClear, a button labeled clearLabel replaces icon. */
 export function PickerField({ label, value, icon, isInvalid, clearLabel, onPress, onClear }) {
   return (
     <View style={[styles.frame, isInvalid && styles.invalid]}>

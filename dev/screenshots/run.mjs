@@ -34,8 +34,9 @@ async function loadScenarios(prefixes) {
       }
     }
   }
-  if (selectedScenarios.length === 0)
+  if (selectedScenarios.length === 0) {
     throw new SetupError(`No scenario matches --only ${prefixes}`);
+  }
   return selectedScenarios;
 }
 

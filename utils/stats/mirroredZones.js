@@ -3,7 +3,7 @@ import { calculatePercentageChange } from './percentages';
 
 const MIRRORED_ZONE_IDS = { 3: 7, 4: 6, 6: 4, 7: 3, 9: 13, 10: 12, 12: 10, 13: 9 };
 
-/** Returns the id of the same zone on the other side of the court, or null for a centre zone. */
+/** Returns the id of the same zone on the other side of the court, or null for a center zone. */
 export function getMirroredZoneId(zoneId) {
   return MIRRORED_ZONE_IDS[zoneId] ?? null;
 }

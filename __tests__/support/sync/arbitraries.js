@@ -25,8 +25,9 @@ const DEFAULT_SEED = 20270108;
 export function getPropertyParameters(defaultRunCount) {
   const { PROPERTY_RUNS = defaultRunCount, PROPERTY_SEED = DEFAULT_SEED } = process.env;
   const parameters = { numRuns: Number(PROPERTY_RUNS), seed: Number(PROPERTY_SEED) };
-  if (Object.values(parameters).every(Number.isInteger) && parameters.numRuns > 0)
+  if (Object.values(parameters).every(Number.isInteger) && parameters.numRuns > 0) {
     return parameters;
+  }
   throw new Error(
     `PROPERTY_RUNS ("${PROPERTY_RUNS}") must be a positive integer, and PROPERTY_SEED ("${PROPERTY_SEED}") an integer`,
   );
