@@ -124,11 +124,19 @@ module.exports = defineConfig([
     rules: PHONE_RULES,
   },
   {
-    files: ['**/*.mjs', '**/*.config.js', 'plugins/**', 'functions/**', '__tests__/**'],
+    files: [
+      '**/*.mjs',
+      '**/*.config.js',
+      'plugins/**',
+      'functions/**',
+      '__tests__/**',
+      'dev/benchmark/**',
+    ],
     languageOptions: { globals: globals.node },
     // These rules protect the variables that Metro inlines, and Metro does not bundle these files.
     rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
+  { files: ['dev/benchmark/app/**'], languageOptions: { globals: globals.jest } },
   {
     files: ['__tests__/**'],
     extends: [jestPlugin.configs['flat/recommended']],
