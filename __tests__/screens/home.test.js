@@ -2,7 +2,12 @@ import { CURSORS_KEY, SESSION_PREFIX } from '../../services/sessions/storageKeys
 import { createAccount, createTeam } from '../support/fixtures';
 import { finishAndReturnHome, logShots } from '../support/liveSession';
 import { createSessionOnDate, launchOnTab } from '../support/sessionHistory';
-import { corruptRecord, fillStorage, getStorageKey } from '../support/sync/storageFaults';
+import {
+  corruptRecord,
+  fillStorage,
+  getHistoryPageKeys,
+  getStorageKey,
+} from '../support/sync/storageFaults';
 import { waitUntil } from '../support/waitUntil';
 
 const NEW_USER_PROMPT = 'No shots yet — start your first session';
@@ -66,8 +71,8 @@ test('starts a session before the history has been read', async () => {
 
 test('does not call a returning user new while their history is not downloaded', async () => {
   const phone = await createPhoneWithHistory();
-  for (const key of [CURSORS_KEY, ...sessions.map((session) => SESSION_PREFIX + session.id)]) {
-    phone.storage.items.delete(getStorageKey(player.id, key));
+  for (const key of [getStorageKey(player.id, CURSORS_KEY), ...getHistoryPageKeys(phone.storage)]) {
+    phone.storage.items.delete(key);
   }
   await phone.goOffline();
 

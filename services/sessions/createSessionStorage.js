@@ -1,4 +1,5 @@
 import { createHistoryStorage } from './historyStorage';
+import { createPagedStorage } from './pagedStorage';
 import { createRecordReader } from './recordReader';
 import { createRecordWriter } from './recordWriter';
 import { createUnsyncedStorage } from './unsyncedStorage';
@@ -12,10 +13,21 @@ export function createSessionStorage({
   onCorruptRecord,
 }) {
   const writer = createRecordWriter(userStorage, onWriteStatus);
-  const reader = createRecordReader({ userStorage, writer, createId, onCorruptRecord });
+  const pagedStorage = createPagedStorage(userStorage, createId);
+  const readerOptions = { userStorage, writer, createId, onCorruptRecord };
+  const reader = createRecordReader({ ...readerOptions, source: userStorage });
+  const pagedReader = createRecordReader({ ...readerOptions, source: pagedStorage });
+
   return {
     unsyncedStorage: createUnsyncedStorage({ reader, writer }),
-    historyStorage: createHistoryStorage({ reader, writer, userId }),
+    historyStorage: createHistoryStorage({
+      userStorage,
+      reader,
+      writer,
+      pagedStorage,
+      pagedReader,
+      userId,
+    }),
     waitForWrites: writer.waitForWrites,
   };
 }

@@ -3,7 +3,14 @@ import { decodeSession, decodeWorkout, encodeSession, encodeWorkout } from './se
 import { CURSORS_KEY, filterKeys, getKeyId, SESSION_PREFIX, WORKOUT_PREFIX } from './storageKeys';
 
 /** Stores the device's copy of what the server holds: synced sessions and the download cursors. */
-export function createHistoryStorage({ reader, writer, userId }) {
+export function createHistoryStorage({
+  userStorage,
+  reader,
+  writer,
+  pagedStorage,
+  pagedReader,
+  userId,
+}) {
   const workoutRecordIdsByContent = new Map();
   // After a failed write no cursors are stored, so the next launch downloads what is missing.
   let hasFailedWrite = false;
@@ -32,11 +39,20 @@ export function createHistoryStorage({ reader, writer, userId }) {
     ];
   }
 
+  function writeRecords(records) {
+    const pairs = records.map(([key, record]) => [key, JSON.stringify(record)]);
+    return writer.enqueueOperation(() => pagedStorage.multiSet(pairs));
+  }
+
+  function removeRecords(keys) {
+    return writer.enqueueOperation(() => pagedStorage.multiRemove(keys));
+  }
+
   return {
-    saveSessions: (sessions) => trackWrite(writer.writeOnce(sessions.flatMap(createRecords))),
+    saveSessions: (sessions) => trackWrite(writeRecords(sessions.flatMap(createRecords))),
 
     removeSessions: (sessionIds) =>
-      trackWrite(writer.removeInOrder([sessionIds.map((id) => SESSION_PREFIX + id)])),
+      trackWrite(removeRecords(sessionIds.map((id) => SESSION_PREFIX + id))),
 
     /** Call it only after the writes of the downloaded page have settled. */
     async saveCursors(cursors) {
@@ -46,12 +62,13 @@ export function createHistoryStorage({ reader, writer, userId }) {
     /** Resolves to `{ sessions, tombstones, hasDownloaded }`, or null before the first page. */
     readCursors: () => reader.readRecord(CURSORS_KEY, cursorsRecordSchema),
 
-    /** Resolves to the sessions among keys, and removes the workouts that none of them uses. */
-    async readSessions(keys) {
+    /** Resolves to the stored sessions, and removes the workouts that none of them uses. */
+    async readSessions() {
+      const keys = await pagedStorage.getAllKeys();
       const workoutKeys = filterKeys(keys, WORKOUT_PREFIX);
       const sessionKeys = filterKeys(keys, SESSION_PREFIX);
-      const workoutRecords = await reader.readRecords(workoutKeys, workoutRecordSchema);
-      const sessionRecords = await reader.readRecords(sessionKeys, sessionRecordSchema);
+      const workoutRecords = await pagedReader.readRecords(workoutKeys, workoutRecordSchema);
+      const sessionRecords = await pagedReader.readRecords(sessionKeys, sessionRecordSchema);
 
       const usedWorkouts = new Map();
       function getWorkout(workoutRecordId) {
@@ -67,18 +84,17 @@ export function createHistoryStorage({ reader, writer, userId }) {
         decodeSession({ id: getKeyId(key), userId, record, getWorkout }),
       );
       const isUnused = (key) => !usedWorkouts.has(getKeyId(key));
-      writer.removeInOrder([[...workoutRecords.keys()].filter(isUnused)]);
+      removeRecords([...workoutRecords.keys()].filter(isUnused));
       return sessions;
     },
 
     /** The cursors go first, so that an interruption leads to a full download. */
     clearHistory(keys) {
       workoutRecordIdsByContent.clear();
-      return writer.removeInOrder([
-        [CURSORS_KEY],
-        filterKeys(keys, SESSION_PREFIX),
-        filterKeys(keys, WORKOUT_PREFIX),
-      ]);
+      return writer.enqueueOperation(async () => {
+        await userStorage.removeItem(CURSORS_KEY);
+        await pagedStorage.clear(keys);
+      });
     },
   };
 }

@@ -14,16 +14,16 @@ function yieldToEventLoop() {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
-/** Reads and validates JSON records. A corrupt record is reported and quarantined, never lost. */
-export function createRecordReader({ userStorage, writer, createId, onCorruptRecord }) {
+/** Reads and validates the JSON records in source. A corrupt one is reported and quarantined, never lost. */
+export function createRecordReader({ source, userStorage, writer, createId, onCorruptRecord }) {
   function quarantineRecord(key, text, replacement) {
     onCorruptRecord();
     return writer.enqueueOperation(async () => {
       // Without cursors, the next download restores everything that the server holds.
       await userStorage.removeItem(CURSORS_KEY);
       await userStorage.setItem(`${CORRUPT_PREFIX}${createId()}:${key}`, text);
-      if (replacement) await userStorage.setItem(key, JSON.stringify(replacement));
-      else await userStorage.removeItem(key);
+      if (replacement) await source.multiSet([[key, JSON.stringify(replacement)]]);
+      else await source.multiRemove([key]);
     });
   }
 
@@ -32,7 +32,7 @@ export function createRecordReader({ userStorage, writer, createId, onCorruptRec
     const records = new Map();
     for (let offset = 0; offset < keys.length; offset += CHUNK_SIZE) {
       if (keys.length > CHUNK_SIZE) await yieldToEventLoop();
-      const pairs = await userStorage.multiGet(keys.slice(offset, offset + CHUNK_SIZE));
+      const pairs = await source.multiGet(keys.slice(offset, offset + CHUNK_SIZE));
       for (const [key, text] of pairs) {
         if (text === null) continue;
         const record = parseRecord(text, schema);

@@ -6,9 +6,12 @@ export const DRAFT_PREFIX = 'draft:';
 export const DRAFT_BACKUP_PREFIX = 'draftBackup:';
 export const ENTRY_PREFIX = 'entry:';
 export const QUEUE_PREFIX = 'queue:';
+export const HISTORY_PAGE_PREFIX = 'history:';
+export const CORRUPT_PREFIX = 'corrupt:';
+
+// The keys of the records inside history pages.
 export const SESSION_PREFIX = 'session:';
 export const WORKOUT_PREFIX = 'workout:';
-export const CORRUPT_PREFIX = 'corrupt:';
 
 export function getEntryKey(sessionId, index) {
   return `${ENTRY_PREFIX}${sessionId}:${index}`;

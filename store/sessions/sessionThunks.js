@@ -9,12 +9,13 @@ import { sessionsLoaded, sessionsLoadFailed, sessionsLoading } from './sessionsS
 async function readStoredSessions({ userStorage, unsyncedStorage, historyStorage }) {
   const keys = await userStorage.getAllKeys();
   const { items, orphanedDrafts } = await unsyncedStorage.readQueue(keys);
-  const sessions = await historyStorage.readSessions(keys);
+  const sessions = await historyStorage.readSessions();
   const cursors = await historyStorage.readCursors();
   return { items, orphanedDrafts, sessions, hasDownloaded: cursors?.hasDownloaded ?? false };
 }
 
-function isSuperseded(state, sessionId) {
+/** Returns whether sessionId is listed, live, or deleted since launch. */
+export function isSessionIdUsed(state, sessionId) {
   return (
     selectSessionById(state, sessionId) !== undefined ||
     selectIsSessionDeleted(state, sessionId) ||
@@ -39,7 +40,7 @@ export function loadSessions() {
     }
 
     const state = getState();
-    const sessions = stored.sessions.filter((session) => !isSuperseded(state, session.id));
+    const sessions = stored.sessions.filter((session) => !isSessionIdUsed(state, session.id));
     dispatch(sessionsLoaded({ sessions, hasDownloaded: stored.hasDownloaded }));
     dispatch(refreshEarlierDrillTotals());
   };
@@ -47,9 +48,16 @@ export function loadSessions() {
 
 export function deleteSession(sessionId) {
   return (dispatch, getState) => {
-    if (!selectSessionById(getState(), sessionId)) return;
-    const entryCount = selectQueueItem(getState(), sessionId)?.entryCount;
-    dispatch(enqueueItem({ type: 'delete', sessionId, entryCount }));
+    const session = selectSessionById(getState(), sessionId);
+    if (!session) return;
+
+    // A downloaded assigned session can be a checkpoint that another device has logged past.
+    const item = selectQueueItem(getState(), sessionId);
+    const canBeOutdated = session.assignmentId !== null && item?.type !== 'finish';
+    const seenAttempts = canBeOutdated ? session.attempts : undefined;
+    dispatch(
+      enqueueItem({ type: 'delete', sessionId, entryCount: item?.entryCount, seenAttempts }),
+    );
   };
 }
 

@@ -21,7 +21,7 @@ function countBytes(pairs) {
 }
 
 function getWorkoutKeys() {
-  return [...store.storage.items.keys()].filter((key) => key.includes(':workout:'));
+  return [...store.storage.items.values()].join('\n').match(/^workout:\S+/gm) ?? [];
 }
 
 function createTotalsMap(keys) {
@@ -68,6 +68,41 @@ test('3,000 assigned sessions, each with its own workout, fit in 3 MB', async ()
 
   expect(store.select(selectAllSessions)).toHaveLength(3000);
   expect(countBytes([...store.storage.items])).toBeLessThan(3_000_000);
+});
+
+test('3,000 sessions add under 2 KB to the file that iOS rewrites at each write', async () => {
+  const maxInlineLength = 1024;
+  await store.dispatch(
+    applyRemoteSessions(Array.from({ length: 3000 }, () => createRemoteSession())),
+  );
+
+  const manifestPairs = [...store.storage.items].map(([key, value]) => [
+    key,
+    value.length <= maxInlineLength ? value : '',
+  ]);
+
+  expect(countBytes(manifestPairs)).toBeLessThan(2000);
+});
+
+test('a deletion across pages leaves every other session', async () => {
+  const sessions = Array.from({ length: 450 }, () => createRemoteSession());
+  const sessionIds = sessions.map((session) => session.id);
+  await store.dispatch(applyRemoteSessions(sessions));
+  await store.dispatch(applyRemoteDeletions(sessionIds.slice(0, 250)));
+
+  store = await launchLocalStore(store);
+
+  const storedIds = store.select(selectAllSessions).map((session) => session.id);
+  expect(storedIds.sort()).toEqual(sessionIds.slice(250).sort());
+});
+
+test('a workout name with line separators is stored whole', async () => {
+  const workout = { ...WORKOUT, name: 'One\nsession:two \u2028three' };
+  await receiveSession(store, { workout });
+
+  store = await launchLocalStore(store);
+
+  expect(store.select(selectAllSessions)).toMatchObject([{ workout }]);
 });
 
 describe('equal workouts with different ids', () => {

@@ -13,8 +13,8 @@ let store;
 
 beforeEach(async () => {
   const storage = createMemoryStorage();
-  for (const [key, record] of Object.entries(VERSION_1_RECORDS)) {
-    storage.items.set(key, JSON.stringify(record));
+  for (const [key, text] of Object.entries(VERSION_1_RECORDS)) {
+    storage.items.set(key, text);
   }
   store = await launchLocalStore({ storage, userId: 'user-1' });
 });

@@ -17,10 +17,22 @@ export function getStoredSessionId(storage, userId) {
   return JSON.parse(storage.items.get(getStorageKey(userId, 'live'))).sessionId;
 }
 
+export function getHistoryPageKeys(storage) {
+  return [...storage.items.keys()].filter((key) => key.includes(':history:'));
+}
+
+/** Replaces the record that key names, which is a stored value or a line of a history page. */
 export function corruptRecord({ storage, userId }, key, text = CORRUPT_TEXT) {
+  const { items } = storage;
   const storageKey = getStorageKey(userId, key);
-  if (!storage.items.has(storageKey)) throw new Error(`storage has no key "${storageKey}"`);
-  storage.items.set(storageKey, text);
+  const linePattern = new RegExp(`^${key} .*`, 'm');
+  const pageKey = getHistoryPageKeys(storage).find((candidate) =>
+    linePattern.test(items.get(candidate)),
+  );
+
+  if (pageKey) items.set(pageKey, items.get(pageKey).replace(linePattern, `${key} ${text}`));
+  else if (items.has(storageKey)) items.set(storageKey, text);
+  else throw new Error(`storage has no record with the key "${key}"`);
 }
 
 /** Replaces methods of storage. Returns a function that restores them. */

@@ -28,15 +28,15 @@ async function captureNotice(app, state, text) {
 
 /** Runs in the page. */
 function corruptStoredSession() {
-  const sessionKey = Object.keys(sessionStorage).find((key) => key.includes(':session:'));
-  sessionStorage.setItem(sessionKey, '{');
+  const pageKey = Object.keys(sessionStorage).find((key) => key.includes(':history:'));
+  sessionStorage.setItem(pageKey, sessionStorage.getItem(pageKey).slice(0, -1));
 }
 
 /** Runs in the page, before the app starts. */
 function failStoredSessionReads() {
   const { getItem } = Storage.prototype;
   Storage.prototype.getItem = function (key) {
-    if (key.includes(':session:')) throw new Error('Injected storage read error');
+    if (key.includes(':history:')) throw new Error('Injected storage read error');
     return getItem.call(this, key);
   };
 }

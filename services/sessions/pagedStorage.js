@@ -1,0 +1,104 @@
+import { filterKeys, HISTORY_PAGE_PREFIX, SESSION_PREFIX, WORKOUT_PREFIX } from './storageKeys';
+
+const RECORDS_PER_PAGE = 200;
+const LINE_PATTERN = new RegExp(`^((?:${SESSION_PREFIX}|${WORKOUT_PREFIX})\\S+) ([^]*)$`);
+
+/** A line without a valid key gets one, so that its reader reports it as a corrupt record. */
+function parsePage(pageKey, pageText) {
+  const records = pageText.split('\n').map((line, index) => {
+    const match = LINE_PATTERN.exec(line);
+    return match ? [match[1], match[2]] : [`${SESSION_PREFIX}unknown:${pageKey}:${index}`, line];
+  });
+  return new Map(records);
+}
+
+function formatPage(records) {
+  return [...records].map(([key, text]) => `${key} ${text}`).join('\n');
+}
+
+/** Resolves to `{ pages, pagesByRecordKey }`. A page is `{ key, records }`. */
+async function readPages(userStorage) {
+  const pageKeys = filterKeys(await userStorage.getAllKeys(), HISTORY_PAGE_PREFIX);
+  const pairs = pageKeys.length > 0 ? await userStorage.multiGet(pageKeys) : [];
+  const pages = pairs.map(([key, text]) => ({ key, records: parsePage(key, text ?? '') }));
+
+  const pagesByRecordKey = new Map();
+  for (const page of pages) {
+    for (const recordKey of page.records.keys()) pagesByRecordKey.set(recordKey, page);
+  }
+  return { pages, pagesByRecordKey };
+}
+
+/**
+ * Holds the history's records as lines in a few large values of userStorage. On iOS, AsyncStorage
+ * keeps every key and every value of up to 1,024 characters in one file that each write replaces, so a
+ * key per record would make each shot rewrite the whole history. Writes must not overlap.
+ */
+export function createPagedStorage(userStorage, createId) {
+  let contentsPromise = null;
+
+  /** After a failure, memory may differ from storage, so the next call reads the pages again. */
+  async function runWithContents(operation) {
+    contentsPromise ??= readPages(userStorage);
+    try {
+      return await operation(await contentsPromise);
+    } catch (error) {
+      contentsPromise = null;
+      throw error;
+    }
+  }
+
+  function getPageWithSpace(pages) {
+    const page = pages.findLast(({ records }) => records.size < RECORDS_PER_PAGE);
+    if (page) return page;
+    pages.push({ key: HISTORY_PAGE_PREFIX + createId(), records: new Map() });
+    return pages.at(-1);
+  }
+
+  async function writePages(pages) {
+    for (const { key, records } of pages) {
+      if (records.size > 0) await userStorage.multiSet([[key, formatPage(records)]]);
+      else await userStorage.multiRemove([key]);
+    }
+  }
+
+  return {
+    getAllKeys: () => runWithContents(({ pagesByRecordKey }) => [...pagesByRecordKey.keys()]),
+
+    multiGet: (keys) =>
+      runWithContents(({ pagesByRecordKey }) =>
+        keys.map((key) => [key, pagesByRecordKey.get(key)?.records.get(key) ?? null]),
+      ),
+
+    multiSet: (pairs) =>
+      runWithContents(({ pages, pagesByRecordKey }) => {
+        const changedPages = new Set();
+        for (const [key, text] of pairs) {
+          const page = pagesByRecordKey.get(key) ?? getPageWithSpace(pages);
+          page.records.set(key, text);
+          pagesByRecordKey.set(key, page);
+          changedPages.add(page);
+        }
+        return writePages(changedPages);
+      }),
+
+    multiRemove: (keys) =>
+      runWithContents(({ pagesByRecordKey }) => {
+        const changedPages = new Set();
+        for (const key of keys) {
+          const page = pagesByRecordKey.get(key);
+          if (!page) continue;
+          page.records.delete(key);
+          pagesByRecordKey.delete(key);
+          changedPages.add(page);
+        }
+        return writePages(changedPages);
+      }),
+
+    /** Removes the pages among userStorage's keys, without reading them. */
+    async clear(keys) {
+      await userStorage.multiRemove(filterKeys(keys, HISTORY_PAGE_PREFIX));
+      contentsPromise = null;
+    },
+  };
+}
