@@ -128,6 +128,12 @@ service cloud.firestore {
         && shot.loggedAt is timestamp;
     }
 
+    function isValidTombstone(tombstone) {
+      return tombstone.keys().hasOnly(['deletedAt', 'attempts'])
+        && tombstone.deletedAt == request.time
+        && tombstone.get('attempts', 0) is int;
+    }
+
     // ---- Documents written by their owner
 
     // Only deleteAccount deletes a profile or a tombstone.
@@ -139,8 +145,7 @@ service cloud.firestore {
 
       match /deletedSessions/{sessionId} {
         allow read: if isUser(userId);
-        allow create, update: if isUser(userId)
-          && request.resource.data == { 'deletedAt': request.time };
+        allow create, update: if isUser(userId) && isValidTombstone(request.resource.data);
       }
     }
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { sumTotals } from '../../functions/domain/totals';
+import { getReplacementId } from '../../store/sessions/replacementId';
 import { selectAllSessions } from '../../store/sessions/sessionSelectors';
 import { readCollection } from '../support/admin';
 import { createAccount } from '../support/fixtures';
@@ -20,6 +21,15 @@ function summarizeSessions(sessions) {
       id,
       { attempts, makes, isFinished: endedAt !== null },
     ]),
+  );
+}
+
+/** Resolves to sessions, with the replacement id for each one whose checkpoint has a tombstone. */
+async function applyReplacementIds(account, sessions) {
+  const tombstones = await readCollection(`users/${account.id}/deletedSessions`);
+  const deletedIds = new Set(tombstones.map(({ id }) => id));
+  return new Map(
+    [...sessions].map(([id, entries]) => [deletedIds.has(id) ? getReplacementId(id) : id, entries]),
   );
 }
 
@@ -46,7 +56,8 @@ async function expectConvergence(commands) {
   const account = await createAccount({ hasProfile: false });
   const devices = [createSyncDevice(account), createSyncDevice(account)];
   const sessions = new Map();
-  const models = devices.map(() => ({ sessions, liveEntries: [] }));
+  const endTimes = new Map();
+  const models = devices.map(() => ({ sessions, endTimes, liveEntries: [] }));
   await Promise.all(devices.map((device) => device.launch()));
 
   for (const { type, deviceIndex, ...fields } of commands) {
@@ -59,10 +70,11 @@ async function expectConvergence(commands) {
   });
   await Promise.all(devices.map(FAULT_COMMANDS.completeUploads));
 
+  const expectedSessions = await applyReplacementIds(account, sessions);
   const expectedSummary = Object.fromEntries(
-    [...sessions].map(([id, entries]) => [id, { ...sumTotals(entries), isFinished: true }]),
+    [...expectedSessions].map(([id, entries]) => [id, { ...sumTotals(entries), isFinished: true }]),
   );
-  await expectServerToMatch(account, sessions, expectedSummary);
+  await expectServerToMatch(account, expectedSessions, expectedSummary);
   await Promise.all(devices.map((device) => expectDeviceToMatch(device, expectedSummary)));
 }
 

@@ -161,7 +161,15 @@ describe('ids and deletion', () => {
     await assertFails(uploadSession({ userId: 'coach' }, 'reserved'));
   });
 
+  test('allows a tombstone with the attempts that were deleted', async () => {
+    const tombstone = { deletedAt: serverTimestamp(), attempts: 10 };
+
+    await assertSucceeds(deleteSession(randomUUID(), tombstone));
+  });
+
   test.each([
+    ['no time', { attempts: 10 }],
+    ['attempts that are not an integer', { deletedAt: serverTimestamp(), attempts: '10' }],
     ['a device time', { deletedAt: END_TIME }],
     ['an unknown field', { deletedAt: serverTimestamp(), note: 'text' }],
   ])('denies a tombstone with %s', async (description, tombstone) => {

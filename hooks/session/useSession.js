@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { selectIsOnline } from '../../store/deviceSlice';
+import { getReplacementId } from '../../store/sessions/replacementId';
 import { selectAllSessions, selectSessionById } from '../../store/sessions/sessionSelectors';
 import { deleteSession, keepUnfinishedSession } from '../../store/sessions/sessionThunks';
 import {
@@ -10,6 +11,11 @@ import {
   selectRejectedSessionIds,
 } from '../../store/sync/syncSlice';
 import { listResumedSessions } from '../../utils/session/workoutResults';
+
+/** Follows a session that moves to a new id while its screen is open. */
+function selectCurrentId(state, sessionId) {
+  return selectSessionById(state, sessionId) ? sessionId : getReplacementId(sessionId);
+}
 
 function selectUploadStatus(state, sessionId) {
   if (selectRejectedSessionIds(state).includes(sessionId)) return 'rejected';
@@ -22,8 +28,9 @@ function selectUploadStatus(state, sessionId) {
  * Returns one of the user's sessions and its actions. session is undefined once it is deleted.
  * uploadStatus is 'synced', 'uploading', 'offline', 'rejected' or 'unstored' (only in memory).
  */
-export function useSession(sessionId) {
+export function useSession(openedSessionId) {
   const dispatch = useDispatch();
+  const sessionId = useSelector((state) => selectCurrentId(state, openedSessionId));
   const sessions = useSelector(selectAllSessions);
   const session = useSelector((state) => selectSessionById(state, sessionId));
   const earlierSessions = useMemo(

@@ -51,7 +51,7 @@ export const entryRecordSchema = z.object({
 const queueItemShape = { sessionId: z.string(), sequence: z.number(), entryCount: z.int() };
 
 export const queueRecordSchema = z.discriminatedUnion('type', [
-  z.object({ ...queueItemShape, type: z.literal('delete') }),
+  z.object({ ...queueItemShape, type: z.literal('delete'), seenAttempts: z.int().optional() }),
   z.object({
     ...queueItemShape,
     type: z.enum(['finish', 'keep']),

@@ -8,6 +8,8 @@ import {
   writeBatch,
 } from 'firebase/firestore';
 
+import { convertDocument } from '../firestoreListeners';
+
 const SHOT_ID_LENGTH = 4;
 
 const TRANSIENT_ERROR_CODES = [
@@ -84,7 +86,25 @@ export function writeDeletion({ firestore, userId }, sessionId) {
     .commit();
 }
 
-export async function hasTombstone({ firestore, userId }, sessionId) {
+/** Deletes the session if it still has seenAttempts. Otherwise resolves to its newer version. */
+export function deleteUnchangedSession({ firestore, userId }, sessionId, seenAttempts) {
+  const reference = doc(firestore, 'sessions', sessionId);
+  return runTransaction(firestore, async (transaction) => {
+    const snapshot = await transaction.get(reference);
+    if (!snapshot.exists()) return null;
+    if (snapshot.get('attempts') !== seenAttempts) return convertDocument(snapshot);
+
+    transaction.delete(reference);
+    transaction.set(getTombstoneReference(firestore, userId, sessionId), {
+      deletedAt: serverTimestamp(),
+      attempts: seenAttempts,
+    });
+    return null;
+  });
+}
+
+/** Resolves to the tombstone of sessionId, or null. */
+export async function fetchTombstone({ firestore, userId }, sessionId) {
   const snapshot = await getDocFromServer(getTombstoneReference(firestore, userId, sessionId));
-  return snapshot.exists();
+  return snapshot.exists() ? convertDocument(snapshot) : null;
 }

@@ -72,15 +72,22 @@ export function createUnsyncedStorage({ reader, writer }) {
     saveEntry: (liveSession, entry) =>
       writer.writeWithRetry([createEntryRecord(liveSession, entry), createLiveRecord(liveSession)]),
 
-    /** The draft follows the entries, so that a partial copy is never recovered as a second session. */
+    /** The draft goes last, so that a partial copy is never recovered as a second session. */
     saveLiveSession(liveSession, entries) {
       openedSessionIds.add(liveSession.id);
       writer.writeWithRetry([
         ...entries.map((entry) => createEntryRecord(liveSession, entry)),
-        ...createDraftRecords(liveSession),
         createLiveRecord(liveSession),
+        ...createDraftRecords(liveSession),
       ]);
     },
+
+    /** Stores the entries and the draft of a finished session that has a new id. */
+    saveSessionCopy: (session, entries) =>
+      writer.writeWithRetry([
+        ...entries.map((entry) => createEntryRecord(session, entry)),
+        ...createDraftRecords({ ...session, earlierDrillTotals: {} }),
+      ]),
 
     removeEntry(liveSession, index) {
       const key = getEntryKey(liveSession.id, index);
@@ -91,8 +98,8 @@ export function createUnsyncedStorage({ reader, writer }) {
 
     closeLiveSession: () => writer.writeWithRetry([[LIVE_KEY, null]]),
 
-    saveQueueItem({ type, sessionId, sequence, entryCount, session }) {
-      const record = { type, sessionId, sequence, entryCount, session };
+    saveQueueItem({ type, sessionId, sequence, entryCount, session, seenAttempts }) {
+      const record = { type, sessionId, sequence, entryCount, session, seenAttempts };
       writer.writeWithRetry([[QUEUE_PREFIX + sessionId, record]]);
     },
 

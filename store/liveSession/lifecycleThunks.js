@@ -2,6 +2,7 @@ import { getDrillTotals } from '../../functions/domain/progress.js';
 import { shotCountsSchema } from '../../functions/domain/schemas.js';
 import { sumTotalsByKey } from '../../functions/domain/totals.js';
 import { readCache } from '../../services/cacheStorage';
+import { getReplacementId } from '../sessions/replacementId';
 import { selectAssignmentSessions } from '../sessions/sessionSelectors';
 import { enqueueItem } from '../sync/queueThunks';
 import { corruptRecordFound } from '../sync/syncSlice';
@@ -140,9 +141,9 @@ export function refreshEarlierDrillTotals() {
 
 /** Moves the live session to a new id, because the server refuses an id that another device deleted. */
 export function replaceLiveSessionId() {
-  return (dispatch, getState, { createId, unsyncedStorage }) => {
+  return (dispatch, getState, { unsyncedStorage }) => {
     const oldSession = selectLiveSession(getState());
-    dispatch(liveSessionIdChanged(createId()));
+    dispatch(liveSessionIdChanged(getReplacementId(oldSession.id)));
 
     const session = selectLiveSession(getState());
     const entryCount = getEntryCount(session);

@@ -19,15 +19,15 @@ export function applyItemsToHistory(items) {
  * - 'checkpoint': session holds the live totals. It is not stored, because a launch queues a new one.
  * - 'finish': session is finished. entries are held in memory too, in case storing them failed.
  * - 'keep': session is an unfinished session with its new endedAt.
- * - 'delete'
+ * - 'delete': with seenAttempts, it applies only if the server's session has that many attempts.
  *
  * entryCount is the number of entry keys that the session has on this device.
  */
-export function enqueueItem({ type, sessionId, session, entries, entryCount = 0 }) {
+export function enqueueItem({ type, sessionId, session, entries, entryCount = 0, seenAttempts }) {
   return (dispatch, getState, { clock, unsyncedStorage }) => {
     const lastSequence = selectQueue(getState()).at(-1)?.sequence ?? 0;
     const sequence = Math.max(lastSequence + 1, clock.now());
-    const item = { type, sessionId, sequence, session, entries, entryCount };
+    const item = { type, sessionId, sequence, session, entries, entryCount, seenAttempts };
 
     if (type !== 'checkpoint') {
       unsyncedStorage.saveQueueItem(item);

@@ -28,10 +28,10 @@ export function applyRemoteSessions(remoteSessions) {
     const write = historyStorage.saveSessions(sessions);
     const listedSessions = sessions.filter(({ id }) => id !== selectLiveSessionId(state));
     if (listedSessions.length > 0) {
-      // A session that the server has finished no longer needs its 'keep' item.
-      const keepItems = listedSessions.flatMap(({ id }) => selectQueueItem(state, id) ?? []);
-      if (keepItems.length > 0) unsyncedStorage.removeSessions(keepItems);
-      dispatch(itemsRemoved(keepItems.map((item) => item.sessionId)));
+      // The server's version replaces a 'keep' item or a canceled 'delete' item.
+      const items = listedSessions.flatMap(({ id }) => selectQueueItem(state, id) ?? []);
+      if (items.length > 0) unsyncedStorage.removeSessions(items);
+      dispatch(itemsRemoved(items.map((item) => item.sessionId)));
       dispatch(sessionsSaved(listedSessions));
       dispatch(refreshEarlierDrillTotals());
     }

@@ -7,15 +7,14 @@ import { calculateBackoffDelay } from '../../utils/backoff';
 import { selectIsOnline } from '../deviceSlice';
 import { selectSessionsStatus } from '../sessions/sessionSelectors';
 import { downloadCompleted } from '../sessions/sessionsSlice';
-import { applyRemoteDeletions, applyRemoteSessions } from './remoteChanges';
+import { applyTombstones } from './deletionConflicts';
+import { applyRemoteSessions } from './remoteChanges';
 import { downloadFailed } from './syncSlice';
 
 const INITIAL_CURSORS = { sessions: null, tombstones: null, hasDownloaded: false };
 
 function applyRecords(feedName, records) {
-  return feedName === 'sessions'
-    ? applyRemoteSessions(records)
-    : applyRemoteDeletions(records.map((tombstone) => tombstone.id));
+  return feedName === 'sessions' ? applyRemoteSessions(records) : applyTombstones(records);
 }
 
 /**

@@ -40,6 +40,9 @@ export const syncSlice = createSlice({
     rejectedUploadsRetried(state) {
       state.rejectedSessionIds = [];
     },
+    sessionDeletionCanceled(state, { payload: sessionId }) {
+      delete state.deletedSessionIds[sessionId];
+    },
     downloadFailed(state) {
       state.hasDownloadFailed = true;
     },
@@ -80,6 +83,7 @@ export const {
   itemsRemoved,
   itemRejected,
   rejectedUploadsRetried,
+  sessionDeletionCanceled,
   downloadFailed,
   writeStatusChanged,
   corruptRecordFound,

@@ -1,6 +1,7 @@
 import {
+  deleteUnchangedSession,
   endOpenSession,
-  hasTombstone,
+  fetchTombstone,
   isTransientError,
   writeDeletion,
   writeSession,
@@ -8,19 +9,22 @@ import {
 } from '../../services/sessions/sessionUploads';
 import { selectSessionById } from '../sessions/sessionSelectors';
 import { sessionsSaved } from '../sessions/sessionsSlice';
+import { cancelSessionDeletion, resolveDeletedItem } from './deletionConflicts';
 import { applyRemoteDeletions } from './remoteChanges';
 import { itemRejected, itemsRemoved, selectQueueItem } from './syncSlice';
 
 const SHOT_BATCH_SIZE = 200;
 
-/** Resolves to the Firestore writes of item, as functions to call in order. */
-async function createWrites(context, item, unsyncedStorage) {
-  const { type, sessionId, session, entryCount } = item;
+/** Returns the Firestore writes of item, as functions to call in order. */
+function createWrites(context, item, entries) {
+  const { type, sessionId, session, seenAttempts } = item;
+  if (type === 'delete' && seenAttempts !== undefined) {
+    return [() => deleteUnchangedSession(context, sessionId, seenAttempts)];
+  }
   if (type === 'delete') return [() => writeDeletion(context, sessionId)];
   if (type === 'keep') return [() => endOpenSession(context, session)];
 
   const writes = [() => writeSession(context, session)];
-  const entries = item.entries ?? (await unsyncedStorage.readEntries(sessionId, entryCount));
   for (let offset = 0; offset < entries.length; offset += SHOT_BATCH_SIZE) {
     const batchEntries = entries.slice(offset, offset + SHOT_BATCH_SIZE);
     writes.push(() => writeShots(context, sessionId, batchEntries));
@@ -60,21 +64,25 @@ export function uploadItem(item, signal) {
 
     // Storage goes first, so that a relaunch never reopens a session that the server has finished.
     await waitForWrites();
-    const writes = await createWrites(context, item, unsyncedStorage);
+    const entries =
+      item.entries ?? (await unsyncedStorage.readEntries(item.sessionId, item.entryCount));
+    // Only deleteUnchangedSession resolves to a session.
+    let newerSession = null;
     try {
-      for (const write of writes) {
-        if (isCurrent()) await write();
+      for (const write of createWrites(context, item, entries)) {
+        if (isCurrent()) newerSession = await write();
       }
     } catch (error) {
       if (!isCurrent()) return;
       if (isTransientError(error)) throw error;
 
       // With invalid credentials this read fails too, so they never count as a rejection.
-      const isDeleted = await hasTombstone(context, item.sessionId);
+      const tombstone = await fetchTombstone(context, item.sessionId);
       if (!isCurrent()) return;
-      dispatch(isDeleted ? applyRemoteDeletions([item.sessionId]) : rejectItem(item));
+      dispatch(tombstone ? resolveDeletedItem(item, entries, tombstone) : rejectItem(item));
       return;
     }
-    if (isCurrent()) dispatch(confirmItem(item));
+    if (!isCurrent()) return;
+    dispatch(newerSession ? cancelSessionDeletion(newerSession) : confirmItem(item));
   };
 }

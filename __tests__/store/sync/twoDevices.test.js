@@ -1,6 +1,7 @@
 import { finishLiveSession } from '../../../store/liveSession/lifecycleThunks';
 import { selectLiveSessionId } from '../../../store/liveSession/liveSessionSelectors';
 import { logSet } from '../../../store/liveSession/loggingThunks';
+import { getReplacementId } from '../../../store/sessions/replacementId';
 import { selectAllSessions } from '../../../store/sessions/sessionSelectors';
 import { deleteSession, keepUnfinishedSession } from '../../../store/sessions/sessionThunks';
 import { selectRejectedSessionIds } from '../../../store/sync/syncSlice';
@@ -135,5 +136,52 @@ describe('a session that is live on one device and unfinished on the other', () 
     const savedId = await dispatchAndUpload(firstDevice, finishLiveSession());
 
     await expectServerSessions(account, { [savedId]: FINAL_TOTALS });
+  });
+
+  describe('once it is finished offline', () => {
+    beforeEach(async () => {
+      await firstDevice.goOffline();
+      firstDevice.dispatch(logSecondSet());
+      firstDevice.dispatch(finishLiveSession());
+    });
+
+    test.each([
+      ['a delete', [deleteSession]],
+      ['Keep and a delete', [keepUnfinishedSession, deleteSession]],
+    ])('it uploads whole after %s of the checkpoint', async (description, createActions) => {
+      for (const createAction of createActions) {
+        await dispatchAndUpload(secondDevice, createAction(sessionId));
+      }
+
+      await firstDevice.goOnline();
+
+      await firstDevice.waitForUploads();
+      await expectServerSessions(account, { [getReplacementId(sessionId)]: FINAL_TOTALS });
+    });
+
+    test('a delete of the checkpoint that uploads after it is canceled', async () => {
+      await secondDevice.goOffline();
+      secondDevice.dispatch(deleteSession(sessionId));
+      await secondDevice.relaunch();
+      await firstDevice.goOnline();
+      await firstDevice.waitForUploads();
+
+      await secondDevice.goOnline();
+
+      await secondDevice.waitForUploads();
+      expect(secondDevice.select(selectAllSessions)).toMatchObject([FINAL_TOTALS]);
+      await expectServerSessions(account, { [sessionId]: FINAL_TOTALS });
+    });
+  });
+
+  test('a delete that covers every shot also removes a finished copy that is queued', async () => {
+    await firstDevice.goOffline();
+    firstDevice.dispatch(finishLiveSession());
+    await dispatchAndUpload(secondDevice, deleteSession(sessionId));
+
+    await firstDevice.goOnline();
+
+    await firstDevice.waitForUploads();
+    await expectServerSessions(account, {});
   });
 });

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { sumTotals } from '../../../functions/domain/totals';
 import {
   discardLiveSession,
   finishLiveSession,
@@ -8,7 +9,7 @@ import {
 } from '../../../store/liveSession/lifecycleThunks';
 import { selectLiveSessionId } from '../../../store/liveSession/liveSessionSelectors';
 import { chooseZone, logSet, undoLastEntry } from '../../../store/liveSession/loggingThunks';
-import { selectAllSessions } from '../../../store/sessions/sessionSelectors';
+import { selectAllSessions, selectSessionById } from '../../../store/sessions/sessionSelectors';
 import { deleteSession, keepUnfinishedSession } from '../../../store/sessions/sessionThunks';
 import { HOUR_MS } from '../../../utils/dates';
 import { countsArbitrary, createCommandArbitrary, zoneIdArbitrary } from './arbitraries';
@@ -20,7 +21,8 @@ const ASSIGNMENT = createLocalAssignment([{ zoneIds: [1, 2, 3, 4, 5, 6, 7] }, {}
 
 /**
  * Each command acts on a device and on the model that the device is compared with. model.sessions
- * maps each saved session's id to its entries. model.liveEntries lists this device's live entries.
+ * maps each saved session's id to its entries, and model.endTimes to its endedAt. model.liveEntries
+ * lists this device's live entries.
  */
 export const FAULT_COMMANDS = {
   logEntry(device, model, { isAssigned, zoneId, counts }) {
@@ -40,7 +42,9 @@ export const FAULT_COMMANDS = {
 
   finishSession(device, model) {
     const sessionId = device.dispatch(finishLiveSession());
-    if (model.liveEntries.length > 0) model.sessions.set(sessionId, model.liveEntries.splice(0));
+    if (model.liveEntries.length === 0) return;
+    model.sessions.set(sessionId, model.liveEntries.splice(0));
+    model.endTimes.set(sessionId, device.select(selectSessionById, sessionId).endedAt);
   },
 
   /** The session may come back live or finished. Either way it must keep every entry. */
@@ -60,11 +64,21 @@ export const FAULT_COMMANDS = {
   },
 
   deleteSession(device, model, { sessionIndex }) {
-    const sessions = device.select(selectAllSessions).filter(({ id }) => model.sessions.has(id));
+    const sessions = device
+      .select(selectAllSessions)
+      .filter(({ id, endedAt }) => model.sessions.has(id) && endedAt === model.endTimes.get(id));
     if (sessions.length === 0) return;
     const { id } = sessions[sessionIndex % sessions.length];
     device.dispatch(deleteSession(id));
     model.sessions.delete(id);
+  },
+
+  /** Deletes each checkpoint whose session has since finished with other attempts. It must survive. */
+  deleteOutdatedCheckpoints(device, model) {
+    for (const { id, attempts } of device.select(selectAllSessions)) {
+      const entries = model.sessions.get(id);
+      if (entries && sumTotals(entries).attempts !== attempts) device.dispatch(deleteSession(id));
+    }
   },
 
   keepUnfinishedSessions(device) {
@@ -101,6 +115,7 @@ export const faultSequenceArbitrary = fc.array(
     createWeightedCommand(1, 'killDuringFinish', { keyCount: fc.nat(2) }),
     createWeightedCommand(1, 'discardSession'),
     createWeightedCommand(3, 'deleteSession', { sessionIndex: fc.nat() }),
+    createWeightedCommand(3, 'deleteOutdatedCheckpoints'),
     createWeightedCommand(1, 'keepUnfinishedSessions'),
     createWeightedCommand(2, 'completeUploads'),
     createWeightedCommand(1, 'goOffline'),
