@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 
+import { OverlayHost } from './components/overlay/Overlay';
 import { FONT_ASSETS } from './constants/fontAssets';
 import { PAPER_THEME } from './constants/libraryThemes';
 import { COLORS } from './constants/theme';
@@ -26,7 +27,9 @@ export function App({ dependencies }) {
           <ReducedMotionProvider>
             <PaperProvider theme={PAPER_THEME}>
               <ToastProvider>
-                <AuthProvider>{(areFontsLoaded || fontError) && <RootNavigator />}</AuthProvider>
+                <OverlayHost>
+                  <AuthProvider>{(areFontsLoaded || fontError) && <RootNavigator />}</AuthProvider>
+                </OverlayHost>
               </ToastProvider>
             </PaperProvider>
           </ReducedMotionProvider>

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { Portal } from 'react-native-paper';
 import { Provider } from 'react-redux';
 
 import { createUserStore } from '../store/createUserStore';
@@ -13,10 +12,5 @@ export function UserStoreProvider({ userId, children }) {
 
   useEffect(() => store.dispatch(startUserServices()), [store]);
 
-  // This portal host is inside the store's provider, so dialogs and sheets can read the store.
-  return (
-    <Provider store={store}>
-      <Portal.Host>{children}</Portal.Host>
-    </Provider>
-  );
+  return <Provider store={store}>{children}</Provider>;
 }

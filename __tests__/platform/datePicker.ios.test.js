@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { NativeDatePicker } from '../../components/datePicker/NativeDatePicker';
+import { OverlayHost } from '../../components/overlay/Overlay';
 import { setTimeZone } from '../support/timeZone';
 
 const PROPS = {
@@ -18,7 +19,12 @@ function selectTime(isoTime) {
 
 beforeEach(async () => {
   setTimeZone('America/Los_Angeles');
-  render(<NativeDatePicker {...PROPS} />, { wrapper: PaperProvider });
+  render(
+    <OverlayHost>
+      <NativeDatePicker {...PROPS} />
+    </OverlayHost>,
+    { wrapper: PaperProvider },
+  );
   await screen.findByTestId('calendar');
 });
 

@@ -9,7 +9,7 @@ import {
   View,
 } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, MOTION, RADII, SPACING } from '../../constants/theme';
@@ -17,6 +17,7 @@ import { useReducedMotion } from '../../contexts/ReducedMotionContext';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { PressableScale } from '../common/PressableScale';
+import { Overlay } from './Overlay';
 
 const ENTRY_OFFSET = 240;
 const DISMISS_DRAG_DISTANCE = 80;
@@ -31,8 +32,8 @@ function animateToOpenPosition(translateY) {
 }
 
 /**
- * A sheet that is open while mounted. Its children render in a portal, without navigation context
- * and one render after their parent, so a text input's state must live inside the sheet.
+ * A sheet that is open while mounted. Its children render in a portal, without the store or the
+ * navigation context and one render after their parent, so a text input's state must live inside it.
  */
 export function BottomSheet({ title, footer, onDismiss, children }) {
   const insets = useSafeAreaInsets();
@@ -53,9 +54,19 @@ export function BottomSheet({ title, footer, onDismiss, children }) {
     });
 
   return (
-    <Portal>
-      <Modal visible onDismiss={onDismiss} style={styles.modal} contentContainerStyle={styles.fill}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <Overlay title={title}>
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        style={styles.modal}
+        contentContainerStyle={styles.surface}
+      >
+        <KeyboardAvoidingView
+          behavior="padding"
+          // The keyboard covers the bottom inset, so the sheet's padding for it can go beneath.
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.fill}
+        >
           <PressableScale
             aria-hidden
             focusable={false}
@@ -90,12 +101,14 @@ export function BottomSheet({ title, footer, onDismiss, children }) {
           </Animated.View>
         </KeyboardAvoidingView>
       </Modal>
-    </Portal>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   modal: { marginTop: 0, marginBottom: 0 },
+  // On iOS, Paper's surface is two nested views. With flex in place of height, the inner one collapses.
+  surface: { height: '100%' },
   fill: { flex: 1 },
   sheet: {
     flexShrink: 1,

@@ -1,11 +1,14 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Dialog } from 'react-native-paper';
 
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { IconSquare } from '../common/IconSquare';
 import { FieldError } from '../form/FieldError';
+import { Overlay } from './Overlay';
+
+const MAX_HEIGHT_PER_WINDOW_HEIGHT = 0.85;
 
 /** Asks before an action. It is open while mounted, and cannot be dismissed while isPending. */
 export function ConfirmDialog({
@@ -20,14 +23,17 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }) {
+  // In points: on iOS, Paper resolves a percentage against the dialog's own height and clips message.
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_PER_WINDOW_HEIGHT;
+
   return (
-    <Portal>
+    <Overlay title={title}>
       <Dialog
         visible
         dismissable={!isPending}
-        dismissableBackButton={!isPending}
-        onDismiss={onCancel}
-        style={styles.dialog}
+        // Paper calls onDismiss for VoiceOver's escape gesture even when dismissable is false.
+        onDismiss={isPending ? undefined : onCancel}
+        style={[styles.dialog, { maxHeight }]}
       >
         <ScrollView
           style={styles.scrollView}
@@ -64,13 +70,12 @@ export function ConfirmDialog({
           />
         </View>
       </Dialog>
-    </Portal>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   dialog: {
-    maxHeight: '90%',
     borderWidth: 1,
     borderColor: COLORS.divider,
     borderRadius: RADII.sheet,

@@ -2,6 +2,7 @@ import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { OverlayHost } from '../../components/overlay/Overlay';
 import { PAPER_THEME } from '../../constants/libraryThemes';
 import { COLORS, RADII, SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { ShareSheet } from './ShareSheet';
@@ -19,8 +20,10 @@ export function PhoneShell({ children }) {
     <SafeAreaProvider>
       <SafeAreaInsetsContext value={insets}>
         <PaperProvider theme={PAPER_THEME}>
-          {children}
-          <ShareSheet />
+          <OverlayHost>
+            {children}
+            <ShareSheet />
+          </OverlayHost>
         </PaperProvider>
       </SafeAreaInsetsContext>
       <View aria-hidden style={[styles.statusBar, { height: insets.top }]}>
