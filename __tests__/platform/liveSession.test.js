@@ -1,5 +1,6 @@
-import { act, fireEvent } from '@testing-library/react-native';
+import { act, fireEvent, within } from '@testing-library/react-native';
 import { AccessibilityInfo, Keyboard } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
 
 import { MINUTE_MS } from '../../utils/dates';
 import { createAccount } from '../support/fixtures';
@@ -35,6 +36,20 @@ test('plays a different haptic for a zone, a make, a miss and Undo', async () =>
   await phone.press(/^Undo/);
 
   expect(phone.haptics.playedKinds).toEqual(['selection', 'make', 'miss', 'undo']);
+});
+
+test('has no swipe-back gesture', () => {
+  const screen = phone.UNSAFE_getAllByType(ScreenStackItem).at(-1);
+
+  expect(within(screen).getByLabelText('Make')).toBeOnTheScreen();
+  expect(screen.props.gestureEnabled).toBe(false);
+});
+
+test('does not announce the banners of the screen beneath it', async () => {
+  await phone.goOffline();
+  await phone.findByText(/^Offline/, { includeHiddenElements: true });
+
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
 });
 
 test('offers a button that closes the number pad', async () => {

@@ -55,7 +55,6 @@ export function Button({
         color={labelColor}
         numberOfLines={1}
         adjustsFontSizeToFit
-        minimumFontScale={0.75}
         style={styles.label}
       >
         {label}

@@ -3,6 +3,7 @@ import { StyleSheet, Text } from 'react-native';
 import { COLORS, FIGURE_SIZES, FONTS } from '../../constants/theme';
 import { calculateFieldGoalPercentage } from '../../functions/domain/totals.js';
 import { NO_VALUE } from '../../utils/format';
+import { getLineStyle } from './AppText';
 
 const SUFFIX_SCALE = 0.66;
 const LINE_HEIGHT_SCALE = 1.15;
@@ -24,7 +25,8 @@ export function Figure({
       maxFontSizeMultiplier={1.1}
       style={[
         styles.figure,
-        { color, fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_SCALE) },
+        { color, fontSize },
+        getLineStyle(Math.round(fontSize * LINE_HEIGHT_SCALE), textProps),
         style,
       ]}
       {...textProps}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
@@ -16,10 +17,12 @@ const VARIANTS = {
 /** An inline message, which screen readers announce. variant is 'offline', 'warning', 'error' or 'info'. */
 export function Banner({ variant, message, actionLabel, onAction, style }) {
   const { icon, color } = VARIANTS[variant];
+  const navigation = useNavigation();
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    // Other tabs and covered screens stay mounted, and show their banners at the same moment.
+    if (navigation.isFocused()) AccessibilityInfo.announceForAccessibility(message);
+  }, [message, navigation]);
 
   return (
     <View style={[styles.banner, { backgroundColor: getTintColor(color) }, style]}>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { AppText } from '../common/AppText';
@@ -12,6 +12,8 @@ export function TabButton({ title, icon, badgeCount = 0, isSelected, onPress }) 
     <PressableScale
       role="tab"
       aria-label={accessibilityLabel}
+      // iOS has no trait for the tab role, so VoiceOver would not name it.
+      aria-valuetext={Platform.select({ ios: 'tab' })}
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.tab}

@@ -120,7 +120,6 @@ const styles = StyleSheet.create({
   strip: {
     justifyContent: 'space-evenly',
     paddingHorizontal: SPACING.md,
-    paddingBottom: 2,
     borderRadius: RADII.card,
     backgroundColor: COLORS.card,
   },
@@ -129,6 +128,6 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   title: { flexShrink: 1 },
   position: { flexShrink: 0 },
-  bars: { flexDirection: 'row', gap: 3 },
+  bars: { flexDirection: 'row', gap: 3, marginBottom: 2 },
   bar: { minWidth: 6 },
 });

@@ -28,7 +28,7 @@ function ScoreFigures({ totals, countSize, percentageSize, style, children }) {
       <PercentageFigure
         totals={totals}
         size={percentageSize}
-        color={totals.attempts > 0 ? COLORS.primary : COLORS.outline}
+        color={totals.attempts > 0 ? COLORS.primary : COLORS.textInactive}
       />
     </View>
   );

@@ -12,7 +12,7 @@ function ToggleRow({ icon, color, title, subtitle, value, isPending = false, onC
     <ListRow
       leading={
         isPending ? (
-          <ActivityIndicator aria-label="Saving" color={color} style={styles.spinner} />
+          <ActivityIndicator accessibilityLabel="Saving" color={color} style={styles.spinner} />
         ) : (
           <IconSquare icon={icon} color={color} />
         )
