@@ -102,3 +102,5 @@ export const BUILT_IN_WORKOUTS = [
     drills: createZoneDrills([9, 10, 11, 12, 13], { repTarget: 5, makeTarget: null }),
   },
 ].map(createWorkout);
+
+export const WORKOUT_CATEGORIES = [...new Set(BUILT_IN_WORKOUTS.map(({ category }) => category))];

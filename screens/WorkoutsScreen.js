@@ -6,13 +6,13 @@ import { NavigationBar } from '../components/layout/NavigationBar';
 import { Screen } from '../components/layout/Screen';
 import { WorkoutCard } from '../components/workouts/WorkoutCard';
 import { WorkoutSheet } from '../components/workouts/WorkoutSheet';
-import { BUILT_IN_WORKOUTS } from '../constants/builtInWorkouts';
+import { WORKOUT_CATEGORIES } from '../constants/builtInWorkouts';
 import { usePartialHistoryNotice } from '../hooks/history/usePartialHistoryNotice';
 import { useStartSession } from '../hooks/live/useStartSession';
 import { useBuiltInWorkouts } from '../hooks/workouts/useBuiltInWorkouts';
 
 const ALL_CATEGORIES = 'All';
-const CATEGORIES = [ALL_CATEGORIES, ...new Set(BUILT_IN_WORKOUTS.map(({ category }) => category))];
+const CATEGORIES = [ALL_CATEGORIES, ...WORKOUT_CATEGORIES];
 
 export function WorkoutsScreen({ navigation }) {
   const { items, isHistoryLoaded } = useBuiltInWorkouts();

@@ -2,9 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACING } from '../../constants/theme';
 import { getDrillTotals } from '../../functions/domain/progress.js';
-import { formatWorkoutProgress, STATE_LABELS } from '../../utils/assignments/labels';
+import { STATE_LABELS } from '../../utils/assignments/assignmentText';
 import { formatRelativeDate, formatTimeOfDay, getLocalDate } from '../../utils/dates';
 import { describeTotals } from '../../utils/format';
+import { formatWorkoutProgress } from '../../utils/workouts/workoutText';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
 import { CardHeading } from '../common/CardHeading';

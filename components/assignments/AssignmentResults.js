@@ -1,7 +1,8 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACING } from '../../constants/theme';
-import { formatDueDate, formatWorkoutSize, STATE_LABELS } from '../../utils/assignments/labels';
+import { formatDueDate, STATE_LABELS } from '../../utils/assignments/assignmentText';
+import { formatWorkoutSize } from '../../utils/workouts/workoutText';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
 import { CardHeading } from '../common/CardHeading';

@@ -1,6 +1,6 @@
 import { COLORS } from '../../constants/theme';
 import { isDueToday, isOverdue } from '../../functions/domain/assignments.js';
-import { formatShortDueDate } from '../../utils/assignments/labels';
+import { formatShortDueDate } from '../../utils/assignments/assignmentText';
 import { Pill } from '../common/Pill';
 
 /** Renders nothing when dueDate is null. */

@@ -2,19 +2,16 @@ import { StyleSheet } from 'react-native';
 
 import { COLORS, SPACING } from '../../constants/theme';
 import { isDueToday, isOverdue } from '../../functions/domain/assignments.js';
-import {
-  formatDueDate,
-  formatWorkoutProgress,
-  formatWorkoutSize,
-} from '../../utils/assignments/labels';
+import { formatDueDate } from '../../utils/assignments/assignmentText';
 import { getSessionOptions } from '../../utils/assignments/playerAssignments';
+import { formatWorkoutProgress, formatWorkoutSize } from '../../utils/workouts/workoutText';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { CardHeading } from '../common/CardHeading';
+import { WorkoutThumbnail } from '../workouts/WorkoutThumbnail';
 import { DuePill } from './DuePill';
 import { RepProgressBar } from './RepProgressBar';
-import { WorkoutThumbnail } from './WorkoutThumbnail';
 
 // A longer name needs the whole row, so the due date moves from a pill to the line beneath.
 const MAX_NAME_LENGTH_BESIDE_PILL = 24;

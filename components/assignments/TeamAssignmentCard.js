@@ -1,5 +1,5 @@
 import { COLORS } from '../../constants/theme';
-import { formatDueDate } from '../../utils/assignments/labels';
+import { formatDueDate } from '../../utils/assignments/assignmentText';
 import { formatQuantity } from '../../utils/format';
 import { Card } from '../common/Card';
 import { CardHeading } from '../common/CardHeading';

@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 
 import { COLORS } from '../../constants/theme';
-import { formatDueDate, formatWorkoutProgress } from '../../utils/assignments/labels';
+import { formatDueDate } from '../../utils/assignments/assignmentText';
 import { getSessionOptions } from '../../utils/assignments/playerAssignments';
+import { formatWorkoutProgress } from '../../utils/workouts/workoutText';
 import { Card } from '../common/Card';
 import { CardHeading } from '../common/CardHeading';
 import { IconSquare } from '../common/IconSquare';

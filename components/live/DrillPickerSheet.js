@@ -2,7 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '../../constants/theme';
 import { getDrillTotals, isDrillComplete } from '../../functions/domain/progress.js';
-import { formatDrillMakes, formatDrillReps, formatZoneNames } from '../../utils/session/drillText';
+import {
+  formatDrillMakes,
+  formatDrillReps,
+  formatZoneNames,
+} from '../../utils/workouts/workoutText';
 import { AppText } from '../common/AppText';
 import { CardList } from '../common/CardList';
 import { Figure } from '../common/Figure';

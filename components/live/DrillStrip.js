@@ -8,7 +8,7 @@ import {
 } from '../../functions/domain/progress.js';
 import { ROW_HEIGHTS } from '../../utils/live/liveLayout';
 import { getOffTargetWarning } from '../../utils/live/liveText';
-import { formatDrillReps, formatZoneNames } from '../../utils/session/drillText';
+import { formatDrillReps, formatZoneNames } from '../../utils/workouts/workoutText';
 import { AppText } from '../common/AppText';
 import { Figure } from '../common/Figure';
 import { Icon } from '../common/Icon';

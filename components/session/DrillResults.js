@@ -2,7 +2,7 @@ import { COLORS } from '../../constants/theme';
 import { getDrillTotals, isDrillComplete } from '../../functions/domain/progress.js';
 import { subtractTotals, sumTotals, sumTotalsByKey } from '../../functions/domain/totals.js';
 import { formatPercentage, formatQuantity, formatTotals } from '../../utils/format';
-import { formatDrillMakes, formatDrillReps } from '../../utils/session/drillText';
+import { formatDrillMakes, formatDrillReps } from '../../utils/workouts/workoutText';
 import { CardList } from '../common/CardList';
 import { PercentageFigure } from '../common/Figure';
 import { Icon } from '../common/Icon';

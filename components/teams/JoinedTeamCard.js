@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SIZES } from '../../constants/theme';
-import { formatWorkoutProgress } from '../../utils/assignments/labels';
 import { sortByPriority } from '../../utils/assignments/priority';
 import { formatQuantity } from '../../utils/format';
+import { formatWorkoutProgress } from '../../utils/workouts/workoutText';
 import { DuePill } from '../assignments/DuePill';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
 import { CardHeading } from '../common/CardHeading';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
-import { CourtThumbnail } from '../court/CourtThumbnail';
+import { WorkoutThumbnail } from '../workouts/WorkoutThumbnail';
 
 const MAX_PREVIEW_COUNT = 2;
 
@@ -25,12 +25,7 @@ function AssignmentPreview({ assignment, today }) {
   return (
     <ListRow
       style={styles.preview}
-      leading={
-        <CourtThumbnail
-          width={SIZES.iconSquare}
-          zoneIds={workout.drills.flatMap((drill) => drill.zoneIds)}
-        />
-      }
+      leading={<WorkoutThumbnail workout={workout} width={SIZES.iconSquare} />}
       title={workout.name}
       subtitle={formatWorkoutProgress(workout.drills, drillTotals)}
       trailing={<DuePill dueDate={dueDate} today={today} />}

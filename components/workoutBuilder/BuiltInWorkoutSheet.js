@@ -1,19 +1,17 @@
 import { Fragment } from 'react';
 
-import { BUILT_IN_WORKOUTS } from '../../constants/builtInWorkouts';
-import { formatWorkoutSize } from '../../utils/assignments/labels';
-import { WorkoutThumbnail } from '../assignments/WorkoutThumbnail';
+import { BUILT_IN_WORKOUTS, WORKOUT_CATEGORIES } from '../../constants/builtInWorkouts';
+import { formatWorkoutSize } from '../../utils/workouts/workoutText';
 import { CardList } from '../common/CardList';
 import { ListRow } from '../common/ListRow';
 import { SectionLabel } from '../layout/SectionHeader';
 import { BottomSheet } from '../overlay/BottomSheet';
-
-const CATEGORIES = [...new Set(BUILT_IN_WORKOUTS.map((workout) => workout.category))];
+import { WorkoutThumbnail } from '../workouts/WorkoutThumbnail';
 
 export function BuiltInWorkoutSheet({ onSelect, onDismiss }) {
   return (
     <BottomSheet title="Built-in workouts" onDismiss={onDismiss}>
-      {CATEGORIES.map((category) => (
+      {WORKOUT_CATEGORIES.map((category) => (
         <Fragment key={category}>
           <SectionLabel title={category} />
           <CardList>

@@ -4,13 +4,12 @@ import { useController, useForm } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACING } from '../../constants/theme';
-import { getZone } from '../../functions/domain/zones.js';
-import { formatQuantity } from '../../utils/format';
 import {
   createDrillFormValues,
   drillFormSchema,
   suggestDrillName,
 } from '../../utils/workoutBuilder/drillForm';
+import { formatZoneNames } from '../../utils/workouts/workoutText';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { DiscardChangesDialog } from '../form/DiscardChangesDialog';
@@ -26,8 +25,7 @@ const COUNT_INPUT_PROPS = { inputMode: 'numeric', returnKeyType: 'done', selectT
 
 function describeZones(zoneIds) {
   if (zoneIds.length === 0) return 'Tap the zones to shoot from';
-  if (zoneIds.length > MAX_NAMED_ZONES) return formatQuantity(zoneIds.length, 'zone');
-  return zoneIds.map((zoneId) => getZone(zoneId).name).join(', ');
+  return formatZoneNames(zoneIds, MAX_NAMED_ZONES);
 }
 
 /** Edits a copy of drill. The text fields come before the court, so that the keyboard never covers them. */

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { formatDrillTargets } from '../../utils/assignments/labels';
+import { formatDrillTargets } from '../../utils/workouts/workoutText';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { CourtThumbnail } from '../court/CourtThumbnail';

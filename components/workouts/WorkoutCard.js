@@ -2,14 +2,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACING } from '../../constants/theme';
 import { EMPTY_TOTALS } from '../../functions/domain/totals.js';
-import { formatWorkoutSize } from '../../utils/assignments/labels';
 import { describeTotals } from '../../utils/format';
+import { formatWorkoutSize } from '../../utils/workouts/workoutText';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { PercentageFigure } from '../common/Figure';
 import { ListRow } from '../common/ListRow';
-import { CourtThumbnail } from '../court/CourtThumbnail';
+import { WorkoutThumbnail } from './WorkoutThumbnail';
 
 function ResultFigure({ label, result, color }) {
   return (
@@ -50,7 +50,7 @@ export function WorkoutCard({ workout, lastResult, bestResult, isHistoryLoaded, 
     <Card>
       <ListRow
         aria-label={`${name}, ${size}`}
-        leading={<CourtThumbnail width={64} zoneIds={drills.flatMap((drill) => drill.zoneIds)} />}
+        leading={<WorkoutThumbnail workout={workout} width={64} />}
         title={name}
         subtitle={size}
         hasChevron

@@ -1,11 +1,8 @@
 import { COLORS } from '../../constants/theme';
-import { formatDrillTargets } from '../../utils/assignments/labels';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { CardList } from '../common/CardList';
-import { ListRow } from '../common/ListRow';
-import { CourtThumbnail } from '../court/CourtThumbnail';
 import { BottomSheet } from '../overlay/BottomSheet';
+import { DrillList } from './DrillList';
 
 /** A built-in workout's drills and their targets. */
 export function WorkoutSheet({ workout, onStart, onDismiss }) {
@@ -16,17 +13,7 @@ export function WorkoutSheet({ workout, onStart, onDismiss }) {
       footer={<Button label="Start workout" icon="play" onPress={() => onStart(workout)} />}
     >
       <AppText color={COLORS.textSecondary}>{workout.instruction}</AppText>
-      <CardList>
-        {workout.drills.map((drill) => (
-          <ListRow
-            key={drill.id}
-            accessible
-            leading={<CourtThumbnail zoneIds={drill.zoneIds} />}
-            title={drill.name}
-            subtitle={formatDrillTargets(drill)}
-          />
-        ))}
-      </CardList>
+      <DrillList drills={workout.drills} />
     </BottomSheet>
   );
 }

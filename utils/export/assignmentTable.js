@@ -1,6 +1,6 @@
 import { getDrillTotals } from '../../functions/domain/progress.js';
 import { calculateFieldGoalPercentage, sumTotals } from '../../functions/domain/totals.js';
-import { STATE_LABELS } from '../assignments/labels';
+import { STATE_LABELS } from '../assignments/assignmentText';
 import { formatCsvTime } from './csv';
 
 const COLUMNS = ['Player', 'Status', 'Completed', 'Late', 'Makes', 'Attempts', 'FG%'];

@@ -1,9 +1,7 @@
 import dayjs from 'dayjs';
 
 import { isOverdue } from '../../functions/domain/assignments.js';
-import { countCompletedReps, sumRepTargets } from '../../functions/domain/progress.js';
 import { addDays, formatDate } from '../dates';
-import { formatCount, formatQuantity } from '../format';
 
 export const STATE_LABELS = {
   notStarted: 'Not started',
@@ -25,21 +23,4 @@ export function formatShortDueDate(dueDate, today) {
   if (isOverdue(dueDate, today)) return 'Overdue';
   if (dueDate === today) return 'Due today';
   return `Due ${dayjs(dueDate).format(dueDate < addDays(today, 7) ? 'ddd' : 'MMM D')}`;
-}
-
-/** Formats drills as "2 drills · 60 shots". */
-export function formatWorkoutSize(drills) {
-  return `${formatQuantity(drills.length, 'drill')} · ${formatQuantity(sumRepTargets(drills), 'shot')}`;
-}
-
-/** Formats progress as "22 of 60 shots". */
-export function formatWorkoutProgress(drills, drillTotals) {
-  const completedReps = formatCount(countCompletedReps(drills, drillTotals));
-  return `${completedReps} of ${formatQuantity(sumRepTargets(drills), 'shot')}`;
-}
-
-/** Formats drill's targets as "40 shots · target 20 makes". */
-export function formatDrillTargets({ repTarget, makeTarget }) {
-  const shots = formatQuantity(repTarget, 'shot');
-  return makeTarget === null ? shots : `${shots} · target ${formatQuantity(makeTarget, 'make')}`;
 }

@@ -1,0 +1,12 @@
+import { formatWorkoutProgress } from '../../../utils/workouts/workoutText';
+
+test("formatWorkoutProgress does not count one drill's extra shots toward another", () => {
+  const drills = [
+    { id: 'first', repTarget: 20 },
+    { id: 'second', repTarget: 10 },
+  ];
+
+  expect(formatWorkoutProgress(drills, { first: { attempts: 30, makes: 9 } })).toBe(
+    '20 of 30 shots',
+  );
+});

@@ -1,8 +1,0 @@
-import { memo } from 'react';
-
-import { CourtThumbnail } from '../court/CourtThumbnail';
-
-/** A small court with the zones of all of workout's drills highlighted. */
-export const WorkoutThumbnail = memo(function WorkoutThumbnail({ workout }) {
-  return <CourtThumbnail zoneIds={workout.drills.flatMap((drill) => drill.zoneIds)} />;
-});
