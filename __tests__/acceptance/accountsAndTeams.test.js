@@ -54,7 +54,11 @@ test('Acceptance check 11, Regenerated code: the old code shows "Code not found"
   await coachPhone.press(team.name);
   await coachPhone.press('Regenerate code');
   await coachPhone.press('Regenerate');
-  await waitFor(() => expect(coachPhone.queryByText(team.joinCode)).not.toBeOnTheScreen());
+  await waitFor(() =>
+    expect(
+      coachPhone.queryByText(team.joinCode, { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen(),
+  );
 
   await enterJoinCode(playerPhone, team.joinCode);
   expect(await playerPhone.findByText('Code not found')).toBeOnTheScreen();
