@@ -8,7 +8,7 @@ import { ROUTES } from './routes';
 export function TabBar({ state, descriptors, navigation, insets }) {
   const notStartedCount = useNotStartedCount();
 
-  function selectTab(route, isSelected) {
+  function openTab(route, isSelected) {
     // The tab's stack listens for tabPress, and returns to its first screen when already selected.
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     if (!isSelected) navigation.navigate(route.name);
@@ -29,7 +29,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
             icon={icon}
             badgeCount={route.name === ROUTES.teamsTab ? notStartedCount : 0}
             isSelected={isSelected}
-            onPress={() => selectTab(route, isSelected)}
+            onPress={() => openTab(route, isSelected)}
           />
         );
       })}

@@ -44,8 +44,11 @@ export function LiveSessionScreen() {
   const session = useLiveSession();
   const { totals, workout, currentDrill, drillTotals, selectedZoneId, lastEntry, mode } = session;
   const { isCompact, courtWidth, controlsHeight, setFormSize } = useLiveLayout(workout !== null);
-  const logger = useShotLogger();
-  const setForm = useSetForm({ initialAttempts: session.lastSetAttempts, onSave: logger.logSet });
+  const shotLogger = useShotLogger();
+  const setForm = useSetForm({
+    initialAttempts: session.lastSetAttempts,
+    onSave: shotLogger.logSet,
+  });
   const exit = useSessionExit();
   const idlePrompt = useIdlePrompt();
   const { notice, openedNotice, openNotice, closeNotice } = useLiveNotice();
@@ -92,10 +95,10 @@ export function LiveSessionScreen() {
             zoneTotals={session.zoneTotals}
             selectedZoneId={selectedZoneId}
             targetZoneIds={currentDrill?.zoneIds}
-            onZonePress={logger.chooseZone}
+            onZonePress={shotLogger.chooseZone}
           />
           {notice && <LiveNotice notice={notice} onPress={openNotice} />}
-          {logger.completion && <CompletionOverlay completion={logger.completion} />}
+          {shotLogger.completion && <CompletionOverlay completion={shotLogger.completion} />}
         </View>
       </View>
 
@@ -103,12 +106,12 @@ export function LiveSessionScreen() {
         <LiveToolbar
           mode={mode}
           lastEntry={lastEntry}
-          onModeChange={logger.chooseMode}
-          onUndo={logger.undoEntry}
+          onModeChange={shotLogger.chooseMode}
+          onUndo={shotLogger.undoEntry}
         />
         <View style={{ height: controlsHeight }}>
           {mode === 'single' ? (
-            <ShotButtons streakLabel={isCompact ? streakLabel : null} onShot={logger.logShot} />
+            <ShotButtons streakLabel={isCompact ? streakLabel : null} onShot={shotLogger.logShot} />
           ) : (
             <SetForm form={setForm} zoneId={selectedZoneId} size={setFormSize} />
           )}
@@ -122,7 +125,7 @@ export function LiveSessionScreen() {
           workout={workout}
           currentDrill={currentDrill}
           drillTotals={drillTotals}
-          onPick={logger.chooseDrill}
+          onPick={shotLogger.chooseDrill}
           onDismiss={() => setIsPickingDrill(false)}
         />
       )}

@@ -38,7 +38,7 @@ export function WorkoutBuilderScreen({ navigation, route }) {
   );
   const guard = useDiscardGuard(isDirty && !isTeamDeleted);
 
-  const saving = useAssignWorkout(teamId, (assignmentIds) => {
+  const saveAction = useAssignWorkout(teamId, (assignmentIds) => {
     const dayCount = assignmentIds.length;
     showToast(dayCount > 1 ? `Workout assigned on ${dayCount} days` : 'Workout assigned');
     // The coach can close the builder while a slow request is pending.
@@ -74,8 +74,8 @@ export function WorkoutBuilderScreen({ navigation, route }) {
       footer={
         <SaveFooter
           control={control}
-          saving={saving}
-          onSave={() => handleSubmit(saving.run, scrollToError)()}
+          saveAction={saveAction}
+          onSave={() => handleSubmit(saveAction.run, scrollToError)()}
         />
       }
       scrollViewRef={scrollViewRef}
@@ -94,14 +94,14 @@ export function WorkoutBuilderScreen({ navigation, route }) {
         control={control}
         DatePicker={DatePicker}
         today={today}
-        assignedDates={saving.assignedDates}
+        assignedDates={saveAction.assignedDates}
         onExpand={scrollToEnd}
       />
       {guard.dialogProps && (
         <DiscardChangesDialog
           icon="trash-can-outline"
           title="Discard workout?"
-          message={getDiscardMessage(saving)}
+          message={getDiscardMessage(saveAction)}
           {...guard.dialogProps}
         />
       )}

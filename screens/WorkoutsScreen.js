@@ -19,14 +19,14 @@ export function WorkoutsScreen({ navigation }) {
   const historyNotice = usePartialHistoryNotice();
   const startSession = useStartSession();
   const [selectedCategory, setSelectedCategory] = useState(ALL_CATEGORIES);
-  const [openWorkout, setOpenWorkout] = useState(null);
+  const [openedWorkout, setOpenedWorkout] = useState(null);
 
   const visibleItems = items.filter(({ workout }) =>
     [ALL_CATEGORIES, workout.category].includes(selectedCategory),
   );
 
   function startWorkout(workout) {
-    setOpenWorkout(null);
+    setOpenedWorkout(null);
     startSession({ workout });
   }
 
@@ -48,15 +48,15 @@ export function WorkoutsScreen({ navigation }) {
           key={item.workout.id}
           {...item}
           isHistoryLoaded={isHistoryLoaded}
-          onOpen={setOpenWorkout}
+          onOpen={setOpenedWorkout}
           onStart={startWorkout}
         />
       ))}
-      {openWorkout && (
+      {openedWorkout && (
         <WorkoutSheet
-          workout={openWorkout}
+          workout={openedWorkout}
           onStart={startWorkout}
-          onDismiss={() => setOpenWorkout(null)}
+          onDismiss={() => setOpenedWorkout(null)}
         />
       )}
     </Screen>

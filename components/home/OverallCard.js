@@ -8,19 +8,19 @@ import { Card } from '../common/Card';
 import { IconSquare } from '../common/IconSquare';
 import { ListRow } from '../common/ListRow';
 import { Skeleton } from '../feedback/Skeleton';
-import { HISTORY_PROBLEMS } from '../history/HistoryFallback';
+import { HISTORY_FAILURES } from '../history/HistoryFallback';
 import { ChangePill } from '../stats/ChangePill';
 import { HERO_HEIGHT, PercentageHero } from '../stats/PercentageHero';
 import { FirstSessionCard } from './FirstSessionCard';
 
-function ProblemCard({ icon, color, title, message, actionLabel, onAction }) {
+function FailureCard({ icon, color, title, message, actionLabel, onAction }) {
   return (
-    <Card isHero style={styles.problemCard}>
+    <Card isHero style={styles.failureCard}>
       <ListRow
         leading={<IconSquare icon={icon} color={color} size={48} />}
         title={title}
         subtitle={message}
-        style={styles.problemRow}
+        style={styles.failureRow}
       />
       {actionLabel && (
         <Button label={actionLabel} variant="secondary" size="pill" onPress={onAction} />
@@ -35,8 +35,8 @@ export function OverallCard({ overview, historyStatus, isCompact, onRetry, onOpe
 
   if (totals.attempts === 0) {
     if (historyStatus === 'complete') return <FirstSessionCard isCompact={isCompact} />;
-    const problem = HISTORY_PROBLEMS[historyStatus];
-    if (problem) return <ProblemCard {...problem} onAction={onRetry} />;
+    const failure = HISTORY_FAILURES[historyStatus];
+    if (failure) return <FailureCard {...failure} onAction={onRetry} />;
     return <Skeleton blockHeights={[HERO_HEIGHT]} />;
   }
 
@@ -56,6 +56,6 @@ export function OverallCard({ overview, historyStatus, isCompact, onRetry, onOpe
 }
 
 const styles = StyleSheet.create({
-  problemCard: { minHeight: HERO_HEIGHT, justifyContent: 'center' },
-  problemRow: { paddingVertical: 0 },
+  failureCard: { minHeight: HERO_HEIGHT, justifyContent: 'center' },
+  failureRow: { paddingVertical: 0 },
 });

@@ -17,7 +17,7 @@ export function StatsFilterBar({ filter, teams, onChange }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasTeamFilter = filter.teamId !== null;
 
-  function selectTeam(team) {
+  function chooseTeam(team) {
     setIsSheetOpen(false);
     onChange(createTeamFilter(team));
   }
@@ -61,7 +61,7 @@ export function StatsFilterBar({ filter, teams, onChange }) {
                     <Icon name="radiobox-blank" color={COLORS.outline} />
                   )
                 }
-                onPress={() => selectTeam(team)}
+                onPress={() => chooseTeam(team)}
               />
             ))}
           </CardList>

@@ -6,11 +6,11 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { RequestErrorBanner } from '../feedback/RequestErrorBanner';
 
-/** saving is the result of useAssignWorkout. */
-export function SaveFooter({ control, saving, onSave }) {
+/** saveAction is the result of useAssignWorkout. */
+export function SaveFooter({ control, saveAction, onSave }) {
   const { dueDates } = useWatch({ control, name: 'schedule' });
-  const remainingCount = dueDates.filter((date) => !saving.assignedDates.includes(date)).length;
-  const assignedCount = saving.assignedDates.length;
+  const remainingCount = dueDates.filter((date) => !saveAction.assignedDates.includes(date)).length;
+  const assignedCount = saveAction.assignedDates.length;
   const partialResult =
     assignedCount > 0
       ? `Only ${assignedCount} of ${formatQuantity(dueDates.length, 'day')} assigned. `
@@ -18,8 +18,8 @@ export function SaveFooter({ control, saving, onSave }) {
 
   return (
     <>
-      {saving.errorMessage ? (
-        <RequestErrorBanner message={partialResult + saving.errorMessage} />
+      {saveAction.errorMessage ? (
+        <RequestErrorBanner message={partialResult + saveAction.errorMessage} />
       ) : (
         <AppText variant="caption" color={COLORS.textSecondary} align="center">
           Assigned workouts can be duplicated, not edited.
@@ -27,7 +27,7 @@ export function SaveFooter({ control, saving, onSave }) {
       )}
       <Button
         label={remainingCount > 1 ? `Save and assign ${remainingCount} days` : 'Save and assign'}
-        isLoading={saving.isPending}
+        isLoading={saveAction.isPending}
         onPress={onSave}
       />
     </>

@@ -10,7 +10,7 @@ import {
   selectMakeStreak,
   selectMode,
   selectSelectedZoneId,
-  selectSetAttempts,
+  selectLastSetAttempts,
   selectWorkoutDrillTotals,
 } from '../../store/liveSession/liveSessionSelectors';
 
@@ -21,7 +21,7 @@ function selectDisplayedSession(state) {
     zoneTotals: selectLiveZoneTotals(state),
     selectedZoneId: selectSelectedZoneId(state),
     mode: selectMode(state),
-    lastSetAttempts: selectSetAttempts(state),
+    lastSetAttempts: selectLastSetAttempts(state),
     lastEntry: selectLastEntry(state),
     makeStreak: selectMakeStreak(state),
     workout: selectLiveWorkout(state),

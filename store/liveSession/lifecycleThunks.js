@@ -120,8 +120,8 @@ export function restoreLiveSession() {
       }),
       readCache(userStorage, SET_ATTEMPTS_CACHE_KEY),
     ]);
-    const setAttempts = shotCountsSchema.shape.attempts.safeParse(cachedAttempts).data;
-    dispatch(liveSessionRestored({ storedSession, setAttempts }));
+    const lastSetAttempts = shotCountsSchema.shape.attempts.safeParse(cachedAttempts).data;
+    dispatch(liveSessionRestored({ storedSession, lastSetAttempts }));
     dispatch(enqueueCheckpoint());
   };
 }

@@ -18,7 +18,7 @@ const EMPTY_SESSION = {
 };
 
 export const selectIsLiveSessionRestored = (state) => state.liveSession.isRestored;
-export const selectSetAttempts = (state) => state.liveSession.setAttempts;
+export const selectLastSetAttempts = (state) => state.liveSession.lastSetAttempts;
 export const selectLiveSession = (state) => state.liveSession.session;
 
 const selectSessionOrEmpty = (state) => selectLiveSession(state) ?? EMPTY_SESSION;

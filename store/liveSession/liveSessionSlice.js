@@ -13,11 +13,11 @@ const DEFAULT_SET_ATTEMPTS = 10;
 
 export const liveSessionSlice = createSlice({
   name: 'liveSession',
-  initialState: { isRestored: false, setAttempts: DEFAULT_SET_ATTEMPTS, session: null },
+  initialState: { isRestored: false, lastSetAttempts: DEFAULT_SET_ATTEMPTS, session: null },
   reducers: {
-    liveSessionRestored(state, { payload: { storedSession, setAttempts } }) {
+    liveSessionRestored(state, { payload: { storedSession, lastSetAttempts } }) {
       state.isRestored = true;
-      state.setAttempts = setAttempts ?? state.setAttempts;
+      state.lastSetAttempts = lastSetAttempts ?? state.lastSetAttempts;
       if (!storedSession || state.session) return;
 
       const { draft, entries, selection } = storedSession;
@@ -45,7 +45,7 @@ export const liveSessionSlice = createSlice({
     },
     entryLogged(state, { payload: entry }) {
       pushEntry(state.session, entry);
-      if (entry.mode === 'set') state.setAttempts = entry.attempts;
+      if (entry.mode === 'set') state.lastSetAttempts = entry.attempts;
     },
     drillCompleted({ session }) {
       advanceDrill(session);

@@ -5,7 +5,7 @@ import {
   selectLiveTotals,
   selectLiveZoneTotals,
   selectMakeStreak,
-  selectSetAttempts,
+  selectLastSetAttempts,
 } from '../../../store/liveSession/liveSessionSelectors';
 import {
   chooseZone,
@@ -71,7 +71,7 @@ describe('logging', () => {
 
     const relaunchedStore = await launchLocalStore(store);
 
-    expect(relaunchedStore.select(selectSetAttempts)).toBe(25);
+    expect(relaunchedStore.select(selectLastSetAttempts)).toBe(25);
   });
 });
 
