@@ -17,7 +17,7 @@ import { VirtualizedCardList } from '../components/layout/VirtualizedCardList';
 import { PeriodChips } from '../components/stats/PeriodChips';
 import { ShootingSplits } from '../components/stats/ShootingSplits';
 import { COLORS } from '../constants/theme';
-import { sumTotals, sumTotalsByKey } from '../functions/domain/totals.js';
+import { sumTotals, sumZoneTotals } from '../functions/domain/totals.js';
 import { useCoachedTeam } from '../hooks/coach/useCoachedTeam';
 import { useTeamTotals } from '../hooks/coach/useTeamTotals';
 import { ROUTES } from '../navigation/routes';
@@ -36,7 +36,7 @@ export function TeamStatsScreen({ navigation, route }) {
   const [metric, setMetric] = useState(RANKING_METRICS.attempts);
   const { teamName, isTeamDeleted } = useCoachedTeam(teamId);
   const { players, sessions, totalsByPlayerId, status, retry } = useTeamTotals(teamId, period);
-  const zoneTotals = sumTotalsByKey((sessions ?? []).map((session) => session.zoneTotals));
+  const zoneTotals = sumZoneTotals(sessions ?? []);
   const hasShots = sessions?.length > 0;
   const header = <NavigationBar title={teamName} onBack={navigation.goBack} />;
 

@@ -1,4 +1,4 @@
-import { sumTotals, sumTotalsByKey } from '../../functions/domain/totals.js';
+import { sumTotals, sumZoneTotals } from '../../functions/domain/totals.js';
 import { formatPercentage, formatQuantity } from '../../utils/format';
 import { MIN_SAMPLE_ATTEMPTS } from '../../utils/heatScale';
 import { CardList } from '../common/CardList';
@@ -8,7 +8,7 @@ import { CourtThumbnail } from '../court/CourtThumbnail';
 /** Opens Team Stats, and previews it with sessions, those of the last 7 days. */
 export function TeamStatsLink({ sessions = [], onPress }) {
   const totals = sumTotals(sessions);
-  const zoneTotals = sumTotalsByKey(sessions.map((session) => session.zoneTotals));
+  const zoneTotals = sumZoneTotals(sessions);
   const subtitle =
     totals.attempts > 0
       ? `${formatPercentage(totals)} on ${formatQuantity(totals.attempts, 'shot')} in 7 days`

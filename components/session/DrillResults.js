@@ -1,6 +1,6 @@
 import { COLORS } from '../../constants/theme';
 import { getDrillTotals, isDrillComplete } from '../../functions/domain/progress.js';
-import { subtractTotals, sumTotals, sumTotalsByKey } from '../../functions/domain/totals.js';
+import { subtractTotals, sumDrillTotals, sumTotals } from '../../functions/domain/totals.js';
 import { formatPercentage, formatQuantity, formatTotals } from '../../utils/format';
 import { formatDrillMakes, formatDrillReps } from '../../utils/workouts/workoutText';
 import { CardList } from '../common/CardList';
@@ -29,7 +29,7 @@ function ResultRow({ icon, title, status, lines, totals }) {
 /** The result of each drill of session's workout against its targets, then the shots outside the drills. */
 export function DrillResults({ session, earlierSessions }) {
   const { drills } = session.workout;
-  const drillTotals = sumTotalsByKey([...earlierSessions, session].map((item) => item.drillTotals));
+  const drillTotals = sumDrillTotals([...earlierSessions, session]);
   const otherTotals = subtractTotals(
     session,
     sumTotals(drills.map((drill) => getDrillTotals(drill, session.drillTotals))),

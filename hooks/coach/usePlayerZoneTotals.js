@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { sumTotalsByKey } from '../../functions/domain/totals.js';
+import { sumZoneTotals } from '../../functions/domain/totals.js';
 import { filterSessionsByPeriod, getPeriodRange } from '../../utils/stats/periods';
 import { useToday } from '../useToday';
 import { useReadableSessions } from './useReadableSessions';
@@ -13,7 +13,7 @@ export function usePlayerZoneTotals(player, period) {
   const zoneTotals = useMemo(() => {
     if (!sessions) return undefined;
     const periodSessions = filterSessionsByPeriod(sessions, period, today);
-    return sumTotalsByKey(periodSessions.map((session) => session.zoneTotals));
+    return sumZoneTotals(periodSessions);
   }, [period, sessions, today]);
   return { zoneTotals, status, retry };
 }

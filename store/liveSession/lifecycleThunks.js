@@ -1,6 +1,6 @@
 import { getDrillTotals } from '../../functions/domain/progress.js';
 import { shotCountsSchema } from '../../functions/domain/schemas.js';
-import { sumTotalsByKey } from '../../functions/domain/totals.js';
+import { sumDrillTotals } from '../../functions/domain/totals.js';
 import { readCache } from '../../services/cacheStorage';
 import { getReplacementId } from '../sessions/replacementId';
 import { selectAssignmentSessions } from '../sessions/sessionSelectors';
@@ -33,7 +33,7 @@ function copyWorkout(workout) {
 
 function sumEarlierDrillTotals(state, assignmentId) {
   const sessions = selectAssignmentSessions(state, assignmentId);
-  return sumTotalsByKey(sessions.map((session) => session.drillTotals));
+  return sumDrillTotals(sessions);
 }
 
 function hasSameDrillTotals(drills, firstDrillTotals, secondDrillTotals) {

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { EMPTY_TOTALS, sumTotals, sumTotalsByKey } from '../../functions/domain/totals.js';
+import { EMPTY_TOTALS, sumTotals, sumZoneTotals } from '../../functions/domain/totals.js';
 import { groupSessionsByMonth } from '../../utils/stats/months';
 import { filterSessionsByPeriod, PERIODS } from '../../utils/stats/periods';
 import {
@@ -27,7 +27,7 @@ export const selectFilteredTotals = createSelector(
   [selectTeamSessions, (state, filter) => filter.periodId, ...CALENDAR_SELECTORS],
   (teamSessions, periodId, today) => {
     const sessions = filterSessionsByPeriod(teamSessions, PERIODS[periodId], today);
-    const zoneTotals = sumTotalsByKey(sessions.map((session) => session.zoneTotals));
+    const zoneTotals = sumZoneTotals(sessions);
     return { totals: sumTotals(Object.values(zoneTotals)), zoneTotals };
   },
 );
