@@ -11,7 +11,7 @@ import { useCoachedPlayer } from '../hooks/coach/useCoachedPlayer';
 import { useReadableSessions } from '../hooks/coach/useReadableSessions';
 import { combineResults } from '../hooks/useSubscription';
 import { useToday } from '../hooks/useToday';
-import { listResumedSessions } from '../utils/session/workoutResults';
+import { listResumedSessions } from '../utils/workouts/workoutResults';
 
 /** A coach's read-only view of one player's session. */
 export function PlayerSessionScreen({ navigation, route }) {

@@ -1,6 +1,7 @@
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
 import { getEarliestEnrollmentTime, getUtcDate } from '../domain/assignments.js';
+import { groupItems } from '../domain/collections.js';
 import { readDocuments } from './locks.js';
 import { writeProgress } from './progress.js';
 import { getAssignmentReference, queryByTeam } from './references.js';
@@ -18,15 +19,6 @@ async function findOpenAssignmentIds({ firestore, now }, teamId) {
     .map((assignment) => assignment.id);
 }
 
-function groupSessionsByAssignmentId(sessions) {
-  const groups = new Map();
-  for (const session of sessions) {
-    if (!groups.has(session.assignmentId)) groups.set(session.assignmentId, []);
-    groups.get(session.assignmentId).push(session);
-  }
-  return groups;
-}
-
 /** A session can name any assignment, so it counts only if the caller was an assignee. */
 async function readFormerSessions({ firestore, transaction, userId }, teamId, formerAssignmentIds) {
   if (formerAssignmentIds.length === 0) return [];
@@ -41,7 +33,7 @@ async function readFormerSessions({ firestore, transaction, userId }, teamId, fo
  */
 export async function readEnrollments(scope, { teamId, formerAssignmentIds }) {
   const sessions = await readFormerSessions(scope, teamId, formerAssignmentIds);
-  const sessionGroups = groupSessionsByAssignmentId(sessions);
+  const sessionGroups = groupItems(sessions, (session) => session.assignmentId);
   const openAssignmentIds = await findOpenAssignmentIds(scope, teamId);
   const assignmentIds = new Set([...openAssignmentIds, ...sessionGroups.keys()]);
 

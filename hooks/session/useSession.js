@@ -10,7 +10,7 @@ import {
   selectHasWriteFailure,
   selectRejectedSessionIds,
 } from '../../store/sync/syncSlice';
-import { listResumedSessions } from '../../utils/session/workoutResults';
+import { listResumedSessions } from '../../utils/workouts/workoutResults';
 
 /** Follows a session that moves to a new id while its screen is open. */
 function selectCurrentId(state, sessionId) {

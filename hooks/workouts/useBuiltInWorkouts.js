@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { BUILT_IN_WORKOUTS } from '../../constants/builtInWorkouts';
 import { selectAllSessions, selectSessionsStatus } from '../../store/sessions/sessionSelectors';
-import { findBestResult, listWorkoutResults } from '../../utils/session/workoutResults';
+import { findBestResult, listWorkoutResults } from '../../utils/workouts/workoutResults';
 
 /** Each of items is `{ workout, lastResult, bestResult }`. A missing result is null. */
 export function useBuiltInWorkouts() {

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { selectAllSessions } from '../../store/sessions/sessionSelectors';
-import { calculateSessionResult, findExceededBest } from '../../utils/session/workoutResults';
+import { calculateSessionResult, findExceededBest } from '../../utils/workouts/workoutResults';
 
 const NO_OUTCOME = { result: null, previousBest: null };
 

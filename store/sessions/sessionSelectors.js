@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { groupItems } from '../../functions/domain/collections.js';
 
 const NO_SESSIONS = Object.freeze([]);
 
@@ -30,13 +31,8 @@ export const selectUnsyncedSessionCount = createSelector(
 
 /** Returns a Map from assignment id to its sessions, newest first, for calculateProgress. */
 export const selectSessionsByAssignmentId = createSelector([selectAllSessions], (sessions) => {
-  const groups = new Map();
-  for (const session of sessions) {
-    if (session.assignmentId === null) continue;
-    if (!groups.has(session.assignmentId)) groups.set(session.assignmentId, []);
-    groups.get(session.assignmentId).push(session);
-  }
-  return groups;
+  const assignedSessions = sessions.filter((session) => session.assignmentId !== null);
+  return groupItems(assignedSessions, (session) => session.assignmentId);
 });
 
 export function selectAssignmentSessions(state, assignmentId) {

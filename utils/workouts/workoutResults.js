@@ -1,3 +1,4 @@
+import { groupItems } from '../../functions/domain/collections.js';
 import { calculateProgress } from '../../functions/domain/progress.js';
 import { calculateFieldGoalPercentage, sumTotals } from '../../functions/domain/totals.js';
 
@@ -22,12 +23,10 @@ function isBetterResult(result, otherResult) {
  * sessions of one assignment are one run, and shots outside the drills do not count.
  */
 export function listWorkoutResults(sessions, workoutId) {
-  const sessionsByRunId = new Map();
-  for (const session of sessions) {
-    if (session.workout?.id !== workoutId) continue;
-    const runId = session.assignmentId ?? session.id;
-    sessionsByRunId.set(runId, [...(sessionsByRunId.get(runId) ?? []), session]);
-  }
+  const sessionsByRunId = groupItems(
+    sessions.filter((session) => session.workout?.id === workoutId),
+    (session) => session.assignmentId ?? session.id,
+  );
   return [...sessionsByRunId.values()]
     .map(createResult)
     .filter((result) => result.attempts > 0)

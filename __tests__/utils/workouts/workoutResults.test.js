@@ -2,7 +2,7 @@ import {
   findExceededBest,
   findBestResult,
   listWorkoutResults,
-} from '../../../utils/session/workoutResults';
+} from '../../../utils/workouts/workoutResults';
 
 const WORKOUT = { id: 'corners', drills: [{ id: 'drill-1', repTarget: 20 }] };
 

@@ -1,0 +1,10 @@
+/** Like Map.groupBy, which Hermes lacks: returns a Map from getKey(item) to the items with that key. */
+export function groupItems(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(item);
+  }
+  return groups;
+}
