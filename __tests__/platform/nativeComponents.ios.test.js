@@ -51,6 +51,15 @@ describe('layout', () => {
   });
 });
 
+test('a press just outside a switch toggles it', async () => {
+  const onChange = jest.fn();
+  await renderElements(<Toggle accessibilityLabel="Haptics" value onChange={onChange} />);
+
+  fireEvent.press(screen.getByRole('switch').parent);
+
+  expect(onChange).toHaveBeenCalledWith(false);
+});
+
 describe('a screen reader', () => {
   test('cannot reach the screen behind a sheet', async () => {
     await renderElements([BUTTON, SHEET]);
