@@ -1,19 +1,19 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { COLORS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { isDueToday, isOverdue } from '../../functions/domain/assignments.js';
 import { formatDueDate } from '../../utils/assignments/assignmentText';
 import { getSessionOptions } from '../../utils/assignments/playerAssignments';
 import { formatWorkoutProgress, formatWorkoutSize } from '../../utils/workouts/workoutText';
-import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { CardHeading } from '../common/CardHeading';
 import { WorkoutThumbnail } from '../workouts/WorkoutThumbnail';
+import { Subtitle } from '../common/Subtitle';
 import { DuePill } from './DuePill';
 import { RepProgressBar } from './RepProgressBar';
 
-// A longer name needs the whole row, so the due date moves from a pill to the line beneath.
+// A longer name needs the whole row, so the pill moves to the line beneath.
 const MAX_NAME_LENGTH_BESIDE_PILL = 24;
 
 /** An assignment that the player has yet to complete. onStart receives `{ workout, assignmentId, teamId }`. */
@@ -21,11 +21,12 @@ export function PendingAssignmentCard({ assignment, today, showsTeamName, onStar
   const { workout, teamName, dueDate, state, drillTotals } = assignment;
   const isStarted = state === 'inProgress';
   const action = isStarted ? 'Resume' : 'Start';
-  const hasPill = workout.name.length <= MAX_NAME_LENGTH_BESIDE_PILL;
-  const showsDueDate = !hasPill || isOverdue(dueDate, today);
-  const details = [showsTeamName && teamName, showsDueDate && formatDueDate(dueDate, today)].filter(
-    Boolean,
-  );
+  const isPillBelowName = dueDate !== null && workout.name.length > MAX_NAME_LENGTH_BESIDE_PILL;
+  const pill = <DuePill dueDate={dueDate} today={today} />;
+  const details = [
+    showsTeamName && teamName,
+    isOverdue(dueDate, today) && formatDueDate(dueDate, today),
+  ].filter(Boolean);
 
   return (
     <Card style={styles.card}>
@@ -37,13 +38,14 @@ export function PendingAssignmentCard({ assignment, today, showsTeamName, onStar
             ? formatWorkoutProgress(workout.drills, drillTotals)
             : formatWorkoutSize(workout.drills)
         }
-        trailing={hasPill && <DuePill dueDate={dueDate} today={today} />}
+        trailing={!isPillBelowName && pill}
       />
       {isStarted && <RepProgressBar drills={workout.drills} drillTotals={drillTotals} />}
-      {details.length > 0 && (
-        <AppText variant="caption" color={COLORS.textSecondary}>
-          {details.join(' · ')}
-        </AppText>
+      {(isPillBelowName || details.length > 0) && (
+        <View style={styles.details}>
+          {isPillBelowName && pill}
+          <Subtitle text={details.join(' · ')} />
+        </View>
       )}
       <Button
         label={action}
@@ -59,4 +61,5 @@ export function PendingAssignmentCard({ assignment, today, showsTeamName, onStar
 
 const styles = StyleSheet.create({
   card: { marginTop: SPACING.md },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
 });

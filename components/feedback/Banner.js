@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { COLORS, getTintColor, ICON_SIZES, RADII, SIZES, SPACING } from '../../constants/theme';
+import { preventOrphan } from '../../utils/lineBreaks';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { TextButton } from '../common/TextButton';
@@ -25,10 +26,11 @@ export function Banner({ variant, message, actionLabel, onAction, style }) {
   }, [message, navigation]);
 
   return (
-    <View style={[styles.banner, { backgroundColor: getTintColor(color) }, style]}>
+    <View style={[styles.banner, style]}>
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: getTintColor(color) }]} />
       <Icon name={icon} size={ICON_SIZES.sm} color={color} />
       <AppText role="alert" variant="captionStrong" color={color} style={styles.message}>
-        {message}
+        {preventOrphan(message)}
       </AppText>
       {actionLabel && <TextButton label={actionLabel} color={COLORS.text} onPress={onAction} />}
     </View>
@@ -43,6 +45,9 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.control,
+    overflow: 'hidden',
+    // The tint is translucent, and Home's court lines must not show through the message.
+    backgroundColor: COLORS.background,
   },
   message: { flex: 1, paddingVertical: SPACING.sm },
 });

@@ -83,7 +83,7 @@ export function BottomSheet({ title, footer, onDismiss, children }) {
               <View collapsable={false}>
                 <View style={styles.handle} />
                 <View style={styles.header}>
-                  <AppText role="heading" variant="heading" numberOfLines={1} style={styles.fill}>
+                  <AppText role="heading" variant="heading" numberOfLines={2} style={styles.fill}>
                     {title}
                   </AppText>
                   <IconButton icon="close" accessibilityLabel="Close sheet" onPress={onDismiss} />

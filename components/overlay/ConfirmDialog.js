@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Dialog } from 'react-native-paper';
 
 import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { preventOrphan } from '../../utils/lineBreaks';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { IconSquare } from '../common/IconSquare';
@@ -50,7 +51,7 @@ export function ConfirmDialog({
           <AppText role="heading" variant="heading">
             {title}
           </AppText>
-          <AppText color={COLORS.textSecondary}>{message}</AppText>
+          <AppText color={COLORS.textSecondary}>{preventOrphan(message)}</AppText>
         </ScrollView>
         <View style={styles.actions}>
           <FieldError message={errorMessage} />

@@ -16,7 +16,7 @@ const SINGLE_LINE_PROPS = {
 function SplitTile({ label, totals }) {
   return (
     <Card accessible aria-label={`${label} split, ${describeTotals(totals)}`} style={styles.tile}>
-      <AppText variant="overline" {...SINGLE_LINE_PROPS}>
+      <AppText variant="overline" style={styles.label} {...SINGLE_LINE_PROPS}>
         {label}
       </AppText>
       <PercentageFigure totals={totals} />
@@ -41,5 +41,6 @@ export function ShootingSplits({ zoneTotals }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
+  label: { letterSpacing: 0.2 },
   tile: { flex: 1, gap: 0, padding: SPACING.md, paddingRight: 0 },
 });
