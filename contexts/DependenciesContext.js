@@ -15,7 +15,7 @@ import { createContext, useContext } from 'react';
  * - haptics: `{ play(kind) }`, where kind is 'make', 'miss', 'undo', 'drillComplete' or 'selection'
  * - keepAwake: `{ activate(), deactivate() }`
  * - clipboard: `{ setString(text), getString() }`
- * - shareSheet: `{ shareText(message), shareFile({ fileName, contents, mimeType }) }`
+ * - shareSheet: `{ shareText(message), shareFile({ fileName, contents, mimeType }), deleteSharedFiles() }`
  * - splashScreen: `{ hide() }`
  * - DatePicker: a component that is open while mounted. It takes
  *   `{ value, minimumDate, onConfirm, onDismiss }`, with dates as YYYY-MM-DD.

@@ -18,6 +18,8 @@ const sharePrompt = createPrompt();
 export const shareSheet = {
   shareText: (message) => sharePrompt.open({ message }),
   shareFile: (file) => sharePrompt.open({ file }),
+  // The browser stores no file.
+  deleteSharedFiles() {},
 };
 
 function downloadFile({ fileName, contents, mimeType }) {

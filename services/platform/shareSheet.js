@@ -3,12 +3,19 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 export function createShareSheet() {
-  // Shared files hold account data. They are deleted at the next launch, because the receiving app
-  // can still be reading one when shareAsync resolves.
   const exportDirectory = new Directory(Paths.cache, 'exports');
-  if (exportDirectory.exists) exportDirectory.delete();
+
+  function deleteSharedFiles() {
+    if (exportDirectory.exists) exportDirectory.delete();
+  }
+
+  // Shared files hold account data. They stay until the next launch or sign-out, because the
+  // receiving app can still be reading one when shareAsync resolves.
+  deleteSharedFiles();
 
   return {
+    deleteSharedFiles,
+
     async shareText(message) {
       await Share.share({ message });
     },

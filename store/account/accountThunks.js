@@ -24,13 +24,14 @@ const DELETION_TIMEOUT_MS = 120_000;
 
 /** Clears every cache, then signs out. Unsynced sessions stay for the user's next sign-in. */
 export function signOutUser() {
-  return async (dispatch, getState, { firebase, signInProvider, userStorage }) => {
+  return async (dispatch, getState, { firebase, shareSheet, signInProvider, userStorage }) => {
     // This unmounts every screen that subscribes, so no listener refills a cache.
     dispatch(signOutStarted());
     try {
       await dispatch(stopSyncAndClearSyncedSessions());
       dispatch(closeAllSubscriptions());
       await clearCache(userStorage);
+      shareSheet.deleteSharedFiles();
       await endAuthSession(firebase.auth, signInProvider);
     } catch (error) {
       dispatch(signOutFailed());
@@ -45,12 +46,13 @@ export function signOutUser() {
  * whether it finished. It rejects only when offline, because then nothing has started.
  */
 export function deleteAccount() {
-  return async (dispatch, getState, { firebase, signInProvider, storage, userId }) => {
+  return async (dispatch, getState, { firebase, shareSheet, signInProvider, storage, userId }) => {
     assertOnline(getState());
     dispatch(deletionStarted());
     try {
       await revokeProviderAccess(firebase.auth, signInProvider);
       await writePendingDeletion(storage, userId);
+      shareSheet.deleteSharedFiles();
       await dispatch(sendRequest('deleteAccount', {}, DELETION_TIMEOUT_MS));
       dispatch(closeAllSubscriptions());
       await dispatch(stopSyncAndClearUserStorage());

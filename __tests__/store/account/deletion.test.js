@@ -25,6 +25,14 @@ test('removes live and unsynced sessions from the device too', async () => {
   expect(await listUserKeys(device)).toEqual([]);
 });
 
+test('deletes exported files', async () => {
+  await device.shareSheet.shareFile({ fileName: 'sessions.csv' });
+
+  await device.dispatch(deleteAccount());
+
+  expect(device.shareSheet.sharedFiles).toEqual([]);
+});
+
 test('refuses at once while offline', async () => {
   await device.goOffline();
 

@@ -42,6 +42,14 @@ test('leaves no data of a user whose sessions are all synced', async () => {
   expect(await listUserKeys(device)).toEqual([]);
 });
 
+test('deletes exported files', async () => {
+  await device.shareSheet.shareFile({ fileName: 'sessions.csv' });
+
+  await device.dispatch(signOutUser());
+
+  expect(device.shareSheet.sharedFiles).toEqual([]);
+});
+
 test('uploads an unsynced session at the next sign-in', async () => {
   await device.goOffline();
   const sessionId = saveFreeSession(device);

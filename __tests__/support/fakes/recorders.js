@@ -39,6 +39,9 @@ export function createFakeShareSheet() {
     async shareFile(file) {
       sharedFiles.push(file);
     },
+    deleteSharedFiles() {
+      sharedFiles.length = 0;
+    },
   };
 }
 
