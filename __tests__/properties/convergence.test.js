@@ -8,7 +8,7 @@ import { createAccount } from '../support/fixtures';
 import { getPropertyParameters } from '../support/sync/arbitraries';
 import { FAULT_COMMANDS, faultSequenceArbitrary } from '../support/sync/faultCommands';
 import { launchLocalStore } from '../support/sync/localStore';
-import { getUnsyncedKeys } from '../support/sync/storageFaults';
+import { getUnsyncedKeys } from '../support/sync/storedRecords';
 import { createSyncDevice } from '../support/sync/syncDevice';
 import { fileTeardown, testTeardown } from '../support/teardown';
 import { WAIT_TIMEOUT_MS } from '../support/waitUntil';

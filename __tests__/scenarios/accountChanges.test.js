@@ -5,7 +5,7 @@ import { createAccount } from '../support/fixtures';
 import { finishAndReturnHome, finishSession, logShots } from '../support/liveSession';
 import { launchPhone } from '../support/phone';
 import { expectServerSessions } from '../support/sync/serverSessions';
-import { getStoredSessionId } from '../support/sync/storageFaults';
+import { readLiveSessionId } from '../support/sync/storedRecords';
 import { waitUntil } from '../support/waitUntil';
 
 const TOTALS = { attempts: 2, makes: 1 };
@@ -30,7 +30,7 @@ beforeEach(async () => {
   phone = await launchPhone(account);
   await phone.press('Start Free Session');
   await logShots(phone, 11, ['Make', 'Miss']);
-  sessionId = getStoredSessionId(phone.storage, account.id);
+  sessionId = await readLiveSessionId(phone, account);
 });
 
 test('the live session survives when the sign-in expires', async () => {

@@ -3,7 +3,7 @@ import { finishAndReturnHome, finishSession, logShots } from '../support/liveSes
 import { createPhone, launchPhone } from '../support/phone';
 import { startEmulatorProxy } from '../support/sync/emulatorProxy';
 import { denyUpload, expectServerSessions, readServerTotals } from '../support/sync/serverSessions';
-import { getStoredSessionId } from '../support/sync/storageFaults';
+import { readLiveSessionId } from '../support/sync/storedRecords';
 import { waitUntil } from '../support/waitUntil';
 
 const TOTALS = { attempts: 2, makes: 1 };
@@ -40,7 +40,7 @@ describe.each([
   test('uploads a new session after a reconnect, with no user action', async () => {
     await phone.press('Start Free Session');
     await logShots(phone, 11, ['Make', 'Miss']);
-    const sessionId = getStoredSessionId(phone.storage, account.id);
+    const sessionId = await readLiveSessionId(phone, account);
     await finishSession(phone);
 
     phone.network.setConnected(false);
@@ -59,7 +59,7 @@ test('a rejected session stays visible, and Retry uploads it', async () => {
   const phone = await launchPhone(account);
   await phone.press('Start Free Session');
   await logShots(phone, 11, ['Make', 'Miss']);
-  const sessionId = getStoredSessionId(phone.storage, account.id);
+  const sessionId = await readLiveSessionId(phone, account);
   const allowUpload = await denyUpload(account, sessionId);
   await finishAndReturnHome(phone);
   await phone.press(/^Free session, .*1 of 2.*, Not uploaded$/);

@@ -2,12 +2,8 @@ import { CURSORS_KEY, SESSION_PREFIX } from '../../services/sessions/storageKeys
 import { createAccount, createTeam } from '../support/fixtures';
 import { finishAndReturnHome, logShots } from '../support/liveSession';
 import { createSessionOnDate, launchOnTab } from '../support/sessionHistory';
-import {
-  corruptRecord,
-  fillStorage,
-  getHistoryPageKeys,
-  getStorageKey,
-} from '../support/sync/storageFaults';
+import { corruptRecord, fillStorage, getHistoryPageKeys } from '../support/sync/storageFaults';
+import { getStorageKey } from '../support/sync/storedRecords';
 import { waitUntil } from '../support/waitUntil';
 
 const NEW_USER_PROMPT = 'No shots yet — start your first session';

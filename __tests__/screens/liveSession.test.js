@@ -11,10 +11,10 @@ import {
   logSet,
   logShots,
   pressRapidly,
-  readLiveSessionId,
   selectZone,
 } from '../support/liveSession';
 import { launchPhone } from '../support/phone';
+import { readLiveSessionId } from '../support/sync/storedRecords';
 
 const EMPTY_HOME_TEXT = 'No shots yet — start your first session';
 const ZONE_LABEL_PATTERN = /^(?!Session total)[\w ]+, (no shots|\d+ of \d+, [\d.]+%)$/;

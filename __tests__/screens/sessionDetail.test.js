@@ -2,9 +2,10 @@ import { serverTimestamp } from 'firebase/firestore/lite';
 
 import { deleteDocument, readDocument, writeDocument } from '../support/admin';
 import { createAccount, createStoredSession } from '../support/fixtures';
-import { finishAndReturnHome, logShots, readLiveSessionId } from '../support/liveSession';
+import { finishAndReturnHome, logShots } from '../support/liveSession';
 import { launchPhone } from '../support/phone';
 import { denyUpload } from '../support/sync/serverSessions';
+import { readLiveSessionId } from '../support/sync/storedRecords';
 import { waitUntil } from '../support/waitUntil';
 
 const SESSION_ROW = /^Free session, /;

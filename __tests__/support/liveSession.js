@@ -1,9 +1,6 @@
 import { act, fireEvent } from '@testing-library/react-native';
 
 import { getZone } from '../../functions/domain/zones';
-import { LIVE_KEY } from '../../services/sessions/storageKeys';
-import { createUserStorage } from '../../services/userStorage';
-import { waitUntil } from './waitUntil';
 
 export async function selectZone(phone, zoneId) {
   await phone.press(new RegExp(`^${getZone(zoneId).name}, `));
@@ -48,11 +45,4 @@ export function pressRapidly(phone, label, pressCount) {
   act(() => {
     for (let index = 0; index < pressCount; index += 1) fireEvent.press(control);
   });
-}
-
-/** Waits until the live session's first entry is stored, and resolves to the session's id. */
-export async function readLiveSessionId(phone, account) {
-  const userStorage = createUserStorage(phone.storage, account.id);
-  await waitUntil(() => userStorage.getItem(LIVE_KEY));
-  return JSON.parse(await userStorage.getItem(LIVE_KEY)).sessionId;
 }

@@ -3,11 +3,12 @@ import { completePendingDeletion } from '../../../services/pendingDeletionStorag
 import { selectAccountStatus } from '../../../store/account/accountSlice';
 import { deleteAccount, postponeDeletion } from '../../../store/account/accountThunks';
 import { stopSync } from '../../../store/sync/syncThunks';
-import { launchDeviceWithProfile, listUserKeys } from '../../support/accountDevice';
 import { hasAuthUser } from '../../support/admin';
 import { dropNextRequest, dropNextResponse } from '../../support/callableFaults';
 import { createAccount } from '../../support/fixtures';
 import { saveFreeSession, startFreeSession } from '../../support/sync/sessionActions';
+import { listUserKeys } from '../../support/sync/storedRecords';
+import { launchDeviceWithProfile } from '../../support/sync/syncDevice';
 
 let device;
 

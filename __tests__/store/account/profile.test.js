@@ -1,7 +1,7 @@
 import { saveProfile, selectProfile } from '../../../store/account/profile';
-import { launchDeviceWithProfile } from '../../support/accountDevice';
 import { readDocument } from '../../support/admin';
 import { createAccount } from '../../support/fixtures';
+import { launchDeviceWithProfile } from '../../support/sync/syncDevice';
 
 const PROFILE_FIELDS = { displayName: 'Maya O.', email: null };
 

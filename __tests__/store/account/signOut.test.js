@@ -4,11 +4,12 @@ import { signIn } from '../../../services/authService';
 import { selectAccountStatus } from '../../../store/account/accountSlice';
 import { signOutUser } from '../../../store/account/accountThunks';
 import { selectAllSessions } from '../../../store/sessions/sessionSelectors';
-import { launchDeviceWithProfile, listUserKeys } from '../../support/accountDevice';
 import { readDocument } from '../../support/admin';
 import { createGoogleCredential } from '../../support/firebaseClient';
 import { createAccount, createStoredSession } from '../../support/fixtures';
 import { saveFreeSession } from '../../support/sync/sessionActions';
+import { listUserKeys } from '../../support/sync/storedRecords';
+import { launchDeviceWithProfile } from '../../support/sync/syncDevice';
 
 let account;
 let device;

@@ -24,7 +24,7 @@ import {
   startAssignment,
   startFreeSession,
 } from '../../support/sync/sessionActions';
-import { getUnsyncedKeys } from '../../support/sync/storageFaults';
+import { getUnsyncedKeys } from '../../support/sync/storedRecords';
 
 const ASSIGNMENT = createLocalAssignment([{}, { zoneIds: [4, 6] }]);
 

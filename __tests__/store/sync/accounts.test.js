@@ -21,7 +21,7 @@ import {
   saveFreeSession,
   startFreeSession,
 } from '../../support/sync/sessionActions';
-import { getStorageKey, getUnsyncedKeys } from '../../support/sync/storageFaults';
+import { getStorageKey, getUnsyncedKeys } from '../../support/sync/storedRecords';
 import { launchSyncDevice } from '../../support/sync/syncDevice';
 
 const TOTALS = { attempts: 3, makes: 2 };

@@ -9,7 +9,8 @@ import { HOUR_MS, SECOND_MS } from '../../../utils/dates';
 import { deleteDocument } from '../../support/admin';
 import { createAccount, createStoredSession } from '../../support/fixtures';
 import { createLocalAssignment } from '../../support/sync/sessionActions';
-import { corruptRecord, getStorageKey } from '../../support/sync/storageFaults';
+import { corruptRecord } from '../../support/sync/storageFaults';
+import { getStorageKey } from '../../support/sync/storedRecords';
 import { createSyncDevice, launchSyncDevice } from '../../support/sync/syncDevice';
 import { waitUntil } from '../../support/waitUntil';
 

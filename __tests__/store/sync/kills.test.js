@@ -8,7 +8,8 @@ import { startEmulatorProxy } from '../../support/sync/emulatorProxy';
 import { launchLocalStore, waitForStorage } from '../../support/sync/localStore';
 import { expectServerSessions, readServerTotals } from '../../support/sync/serverSessions';
 import { saveFreeSession, startFreeSession } from '../../support/sync/sessionActions';
-import { getUnsyncedKeys, interruptStorageAfter } from '../../support/sync/storageFaults';
+import { interruptStorageAfter } from '../../support/sync/storageFaults';
+import { getUnsyncedKeys } from '../../support/sync/storedRecords';
 import { launchSyncDevice } from '../../support/sync/syncDevice';
 import { waitUntil } from '../../support/waitUntil';
 

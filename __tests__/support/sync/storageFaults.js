@@ -1,21 +1,6 @@
-import { STORAGE_KEY_PREFIX } from '../../../services/userStorage';
+import { getStorageKey } from './storedRecords';
 
 export const CORRUPT_TEXT = '{"attempts":3,"mak';
-
-const UNSYNCED_KEY_PATTERN = /:(draft|draftBackup|entry|queue):/;
-
-export function getStorageKey(userId, key) {
-  return `${STORAGE_KEY_PREFIX}${userId}:${key}`;
-}
-
-export function getUnsyncedKeys(storage) {
-  return [...storage.items.keys()].filter((key) => UNSYNCED_KEY_PATTERN.test(key));
-}
-
-/** Returns the id of userId's live session. */
-export function getStoredSessionId(storage, userId) {
-  return JSON.parse(storage.items.get(getStorageKey(userId, 'live'))).sessionId;
-}
 
 export function getHistoryPageKeys(storage) {
   return [...storage.items.keys()].filter((key) => key.includes(':history:'));

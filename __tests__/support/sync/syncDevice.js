@@ -1,3 +1,4 @@
+import { PROFILE_SUBSCRIPTION, selectProfile } from '../../../store/account/profile';
 import { createUserStore } from '../../../store/createUserStore';
 import {
   selectAllSessions,
@@ -5,6 +6,7 @@ import {
   selectSessionsStatus,
 } from '../../../store/sessions/sessionSelectors';
 import { startUserServices } from '../../../store/startUserServices';
+import { retainSubscription } from '../../../store/subscriptions/subscriptionThunks';
 import { selectQueue } from '../../../store/sync/syncSlice';
 import { createDevice } from '../device';
 import { testTeardown } from '../teardown';
@@ -72,5 +74,13 @@ export async function launchSyncDevice(account, options) {
   const device = createSyncDevice(account, options);
   await device.launch();
   await waitUntil(() => device.select(selectHasDownloadedSessions));
+  return device;
+}
+
+/** Launches a new device, and resolves when the server has answered for its profile. */
+export async function launchDeviceWithProfile(account) {
+  const device = await launchSyncDevice(account);
+  device.dispatch(retainSubscription(PROFILE_SUBSCRIPTION));
+  await waitUntil(() => device.select(selectProfile) !== undefined);
   return device;
 }
