@@ -91,7 +91,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.pill,
   },
-  label: { alignItems: 'center', pointerEvents: 'none' },
+  // Without absolute positioning, a phone limits the text to the target's height and drops a line.
+  label: { position: 'absolute', alignItems: 'center', pointerEvents: 'none' },
   headline: { fontFamily: FONTS.figure, textAlign: 'center' },
   caption: { fontFamily: FONTS.regular, textAlign: 'center' },
 });
