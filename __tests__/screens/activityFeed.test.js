@@ -90,3 +90,13 @@ test('drops the cached event of a session that is no longer shared, with the fee
 
   await waitUntil(() => expect(readCachedEvents().map(({ type }) => type)).toEqual(['joined']));
 });
+
+test('drops the cached name of a player who has left, with the team closed', async () => {
+  await phone.relaunch();
+
+  await player.callFunction('leaveTeam', { teamId: team.id });
+
+  await waitUntil(() =>
+    expect([...phone.storage.items.values()].join()).not.toContain('Maya Chen'),
+  );
+});
