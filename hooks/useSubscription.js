@@ -33,12 +33,19 @@ export function useRetainedSubscriptions(subscriptions) {
  * Keeps subscriptions open while the component is mounted.
  * Returns `{ dataList, status, errorCode, retry }`. status is 'loading', 'live', 'offline' or
  * 'error'. An item of dataList is undefined until it is received or restored from the cache.
+ * While selectIsPaused(state) is true, the result keeps its value and causes no render.
  */
-export function useSubscriptions(subscriptions) {
+export function useSubscriptions(subscriptions, selectIsPaused = () => false) {
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
   const keys = subscriptions.map((subscription) => subscription.key);
-  const entries = useSelector((state) => keys.map((key) => state.subscriptions[key]), shallowEqual);
+  const { entries } = useSelector(
+    (state) => ({
+      entries: keys.map((key) => state.subscriptions[key]),
+      isPaused: selectIsPaused(state),
+    }),
+    (previous, next) => next.isPaused || shallowEqual(previous.entries, next.entries),
+  );
 
   useRetainedSubscriptions(subscriptions);
 

@@ -124,3 +124,16 @@ test('the shots are saved when the assignment is deleted in mid-session', async 
     ]),
   );
 });
+
+test('Home shows an assignment that arrived during a session', async () => {
+  const phone = await launchPhone(player);
+  await phone.findByText("You're all caught up");
+  await phone.press('Start Free Session');
+  await logSet(phone, 9, { attempts: 10, makes: 4 });
+  const assignment = await createAssignment(team);
+  await waitUntil(() => [...phone.storage.items.values()].join().includes(assignment.id));
+
+  await finishAndReturnHome(phone);
+
+  expect(await phone.findByLabelText(/^Start Corner work/)).toBeOnTheScreen();
+});
