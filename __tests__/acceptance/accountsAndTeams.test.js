@@ -2,7 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import { createAccount, createTeam } from '../support/fixtures';
 import { launchPhone } from '../support/phone';
-import { enterJoinCode, submitTeamName, waitForEmptyDashboard } from '../support/teams';
+import { enterJoinCode, submitTeamName, waitForEmptyDashboard } from '../support/steps/teams';
 
 const JOIN_CODE_PATTERN = /^[A-HJ-NP-Z2-9]{6}$/;
 

@@ -1,7 +1,7 @@
-import { addCornerDrill, createTeamWithPlayer, openTeamFromHome } from '../support/assignments';
-import { createAssignment } from '../support/fixtures';
-import { finishAndReturnHome, logSet } from '../support/liveSession';
+import { createAssignment, createTeamWithPlayer } from '../support/fixtures';
 import { launchPhone } from '../support/phone';
+import { addCornerDrill, openTeamFromHome } from '../support/steps/coach';
+import { finishAndReturnHome, logSet } from '../support/steps/liveSession';
 
 test('Acceptance check 8, Assigned workout completion: the coach sees it completed, and in the feed without a refresh', async () => {
   const { team, player } = await createTeamWithPlayer();

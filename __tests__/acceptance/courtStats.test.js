@@ -2,8 +2,8 @@ import { within } from '@testing-library/react-native';
 import { processColor } from 'react-native';
 
 import { createAccount } from '../support/fixtures';
-import { finishAndReturnHome, logSet } from '../support/liveSession';
 import { launchPhone } from '../support/phone';
+import { finishAndReturnHome, logSet } from '../support/steps/liveSession';
 
 const GREY = processColor('#2E2E2E');
 

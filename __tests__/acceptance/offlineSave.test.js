@@ -1,9 +1,9 @@
 import { act } from '@testing-library/react-native';
 
-import { createTeamWithPlayer, openTeamFromHome } from '../support/assignments';
-import { createAssignment } from '../support/fixtures';
-import { finishAndReturnHome, logShots } from '../support/liveSession';
+import { createAssignment, createTeamWithPlayer } from '../support/fixtures';
 import { launchPhone } from '../support/phone';
+import { openTeamFromHome } from '../support/steps/coach';
+import { finishAndReturnHome, logShots } from '../support/steps/liveSession';
 
 test('Acceptance check 10, Offline save: a session is local in History, then syncs, and the coach sees it', async () => {
   const { team, player } = await createTeamWithPlayer();

@@ -1,9 +1,8 @@
-import { createTeamWithPlayer } from '../support/assignments';
 import { readCollection } from '../support/admin';
-import { launchOnPlayerDetail } from '../support/coach';
-import { createAssignment, createStoredSession } from '../support/fixtures';
-import { finishSession, logShots } from '../support/liveSession';
+import { createAssignment, createStoredSession, createTeamWithPlayer } from '../support/fixtures';
 import { launchPhone } from '../support/phone';
+import { launchOnPlayerDetail } from '../support/steps/coach';
+import { finishSession, logShots } from '../support/steps/liveSession';
 import { waitUntil } from '../support/waitUntil';
 
 test("Acceptance check 12, Sharing off: the coach's Player Detail does not include a free session", async () => {

@@ -1,6 +1,6 @@
 import { createAccount } from '../support/fixtures';
-import { finishSession, getSessionTotal, logShots, selectZone } from '../support/liveSession';
 import { launchPhone } from '../support/phone';
+import { finishSession, getSessionTotal, logShots, selectZone } from '../support/steps/liveSession';
 
 let phone;
 

@@ -1,6 +1,6 @@
 import { createAccount } from '../support/fixtures';
-import { getSessionTotal, logShots } from '../support/liveSession';
 import { launchPhone, pressAndroidBack } from '../support/phone';
+import { getSessionTotal, logShots } from '../support/steps/liveSession';
 
 let phone;
 

@@ -4,8 +4,8 @@ import { ScreenStackItem } from 'react-native-screens';
 
 import { MINUTE_MS } from '../../utils/dates';
 import { createAccount } from '../support/fixtures';
-import { finishSession, getSessionTotal, logShots, selectZone } from '../support/liveSession';
 import { launchPhone } from '../support/phone';
+import { finishSession, getSessionTotal, logShots, selectZone } from '../support/steps/liveSession';
 
 let phone;
 

@@ -2,8 +2,8 @@ import { act } from '@testing-library/react-native';
 import { signOut } from 'firebase/auth';
 
 import { createAccount } from '../support/fixtures';
-import { finishAndReturnHome, finishSession, logShots } from '../support/liveSession';
 import { launchPhone } from '../support/phone';
+import { finishAndReturnHome, finishSession, logShots } from '../support/steps/liveSession';
 import { expectServerSessions } from '../support/sync/serverSessions';
 import { readLiveSessionId } from '../support/sync/storedRecords';
 import { waitUntil } from '../support/waitUntil';

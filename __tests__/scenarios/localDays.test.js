@@ -1,8 +1,8 @@
 import { act } from '@testing-library/react-native';
 
 import { createAccount } from '../support/fixtures';
-import { finishAndReturnHome, logShots } from '../support/liveSession';
 import { createPhone } from '../support/phone';
+import { finishAndReturnHome, logShots } from '../support/steps/liveSession';
 import { setTimeZone } from '../support/timeZone';
 
 let phone;

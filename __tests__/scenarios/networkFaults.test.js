@@ -1,6 +1,6 @@
 import { createAccount, createStoredSession } from '../support/fixtures';
-import { finishAndReturnHome, finishSession, logShots } from '../support/liveSession';
 import { createPhone, launchPhone } from '../support/phone';
+import { finishAndReturnHome, finishSession, logShots } from '../support/steps/liveSession';
 import { startEmulatorProxy } from '../support/sync/emulatorProxy';
 import { denyUpload, expectServerSessions, readServerTotals } from '../support/sync/serverSessions';
 import { readLiveSessionId } from '../support/sync/storedRecords';

@@ -1,6 +1,6 @@
 import { createAccount, createStoredSession } from '../support/fixtures';
-import { finishSession, getSessionTotal, logShots } from '../support/liveSession';
 import { launchPhone } from '../support/phone';
+import { finishSession, getSessionTotal, logShots } from '../support/steps/liveSession';
 import { waitForStorage } from '../support/sync/localStore';
 import { readServerTotals } from '../support/sync/serverSessions';
 import { CORRUPT_TEXT, corruptRecord, fillStorage } from '../support/sync/storageFaults';

@@ -1,13 +1,12 @@
 import { updateDocument, writeDocument } from '../support/admin';
-import { openTeamFromHome, recordProgress } from '../support/assignments';
-import { launchOnDashboard } from '../support/coach';
 import {
-  createAccount,
   createAssignment,
   createPlayer,
   createStoredSession,
-  createTeam,
+  createTeamWithPlayer,
+  recordProgress,
 } from '../support/fixtures';
+import { launchOnDashboard, openTeamFromHome } from '../support/steps/coach';
 import { waitUntil } from '../support/waitUntil';
 
 const BANNER_TEXT = 'Not live — reconnecting';
@@ -22,8 +21,7 @@ function readCachedEvents() {
 }
 
 beforeEach(async () => {
-  team = await createTeam(await createAccount({ displayName: 'Coach Rivera' }));
-  player = await createPlayer(team, { shareFreeSessions: true });
+  ({ team, player } = await createTeamWithPlayer({ shareFreeSessions: true }));
   phone = await launchOnDashboard(team);
   await phone.press('Activity Feed');
   await phone.findByText('Maya Chen joined the team');

@@ -1,10 +1,15 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { readDocument, updateDocument } from '../support/admin';
-import { createTeamWithPlayer, getRelativeDate, recordProgress } from '../support/assignments';
-import { launchOnDashboard } from '../support/coach';
-import { createAssignment, createPlayer } from '../support/fixtures';
+import { getRelativeDate } from '../support/dates';
+import {
+  createAssignment,
+  createPlayer,
+  createTeamWithPlayer,
+  recordProgress,
+} from '../support/fixtures';
 import { launchPhone } from '../support/phone';
+import { launchOnDashboard } from '../support/steps/coach';
 
 let team;
 let player;

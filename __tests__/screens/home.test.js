@@ -1,7 +1,7 @@
 import { CURSORS_KEY, SESSION_PREFIX } from '../../services/sessions/storageKeys';
 import { createAccount, createTeam } from '../support/fixtures';
-import { finishAndReturnHome, logShots } from '../support/liveSession';
 import { createSessionOnDate, launchOnTab } from '../support/sessionHistory';
+import { finishAndReturnHome, logShots } from '../support/steps/liveSession';
 import { corruptRecord, fillStorage, getHistoryPageKeys } from '../support/sync/storageFaults';
 import { getStorageKey } from '../support/sync/storedRecords';
 import { waitUntil } from '../support/waitUntil';

@@ -6,14 +6,14 @@ import { createUserStorage } from '../../services/userStorage';
 import { SECOND_MS } from '../../utils/dates';
 import { allowConsoleMessage } from '../support/consoleMessages';
 import { createAccount } from '../support/fixtures';
+import { launchPhone } from '../support/phone';
 import {
   getSessionTotal,
   logSet,
   logShots,
   pressRapidly,
   selectZone,
-} from '../support/liveSession';
-import { launchPhone } from '../support/phone';
+} from '../support/steps/liveSession';
 import { readLiveSessionId } from '../support/sync/storedRecords';
 
 const EMPTY_HOME_TEXT = 'No shots yet — start your first session';

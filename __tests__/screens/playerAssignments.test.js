@@ -1,8 +1,14 @@
 import { readCollection } from '../support/admin';
-import { createTeamWithPlayer, getRelativeDate, recordProgress } from '../support/assignments';
-import { createAssignment, createTeam, joinTeam } from '../support/fixtures';
-import { finishAndReturnHome, logSet } from '../support/liveSession';
+import { getRelativeDate } from '../support/dates';
+import {
+  createAssignment,
+  createTeam,
+  createTeamWithPlayer,
+  joinTeam,
+  recordProgress,
+} from '../support/fixtures';
 import { createPhone, launchPhone } from '../support/phone';
+import { finishAndReturnHome, logSet } from '../support/steps/liveSession';
 import { setTimeZone } from '../support/timeZone';
 import { waitUntil } from '../support/waitUntil';
 

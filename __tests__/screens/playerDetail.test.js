@@ -1,15 +1,16 @@
 import { getDayStartTime } from '../../utils/dates';
 import { readCollection, readDocument, updateDocument } from '../support/admin';
-import { getRelativeDate } from '../support/assignments';
-import { launchOnPlayerDetail } from '../support/coach';
+import { getRelativeDate } from '../support/dates';
 import {
   createAccount,
   createAssignment,
   createPlayer,
   createStoredSession,
   createTeam,
+  createTeamWithPlayer,
   joinTeam,
 } from '../support/fixtures';
+import { launchOnPlayerDetail } from '../support/steps/coach';
 
 const SHARED_ZONE_LABEL = 'Right wing 3, 8 of 32, 25.0%';
 
@@ -17,8 +18,7 @@ let team;
 let player;
 
 beforeEach(async () => {
-  team = await createTeam(await createAccount({ displayName: 'Coach Rivera' }));
-  player = await createPlayer(team, { shareFreeSessions: true });
+  ({ team, player } = await createTeamWithPlayer({ shareFreeSessions: true }));
   await createStoredSession(player, { zoneTotals: { 12: { attempts: 32, makes: 8 } } });
 });
 

@@ -2,8 +2,8 @@ import { serverTimestamp } from 'firebase/firestore/lite';
 
 import { deleteDocument, readDocument, writeDocument } from '../support/admin';
 import { createAccount, createStoredSession } from '../support/fixtures';
-import { finishAndReturnHome, logShots } from '../support/liveSession';
 import { launchPhone } from '../support/phone';
+import { finishAndReturnHome, logShots } from '../support/steps/liveSession';
 import { denyUpload } from '../support/sync/serverSessions';
 import { readLiveSessionId } from '../support/sync/storedRecords';
 import { waitUntil } from '../support/waitUntil';

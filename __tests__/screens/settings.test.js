@@ -3,8 +3,8 @@ import { fireEvent, waitFor } from '@testing-library/react-native';
 import { hasAuthUser, readDocument, writeDocument } from '../support/admin';
 import { dropNextRequest, dropNextResponse } from '../support/callableFaults';
 import { createAccount, createPlayer, createStoredSession, createTeam } from '../support/fixtures';
-import { finishAndReturnHome, logShots } from '../support/liveSession';
 import { createPhone, launchPhone } from '../support/phone';
+import { finishAndReturnHome, logShots } from '../support/steps/liveSession';
 import { listUserKeys } from '../support/sync/storedRecords';
 
 const SHARING_LABEL = 'Share free sessions';

@@ -3,9 +3,15 @@ import { randomUUID } from 'node:crypto';
 
 import { getDayStartTime } from '../../utils/dates';
 import { readDocument, writeDocument } from '../support/admin';
-import { createTeamWithPlayer, getRelativeDate, recordProgress } from '../support/assignments';
-import { launchOnDashboard } from '../support/coach';
-import { createAssignment, createPlayer, createStoredSession } from '../support/fixtures';
+import { getRelativeDate } from '../support/dates';
+import {
+  createAssignment,
+  createPlayer,
+  createStoredSession,
+  createTeamWithPlayer,
+  recordProgress,
+} from '../support/fixtures';
+import { launchOnDashboard } from '../support/steps/coach';
 import { waitUntil } from '../support/waitUntil';
 
 function createFreeSession(player, dayOffset, totals) {

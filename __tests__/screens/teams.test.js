@@ -9,7 +9,7 @@ import {
   openJoinTeam,
   submitTeamName,
   waitForEmptyDashboard,
-} from '../support/teams';
+} from '../support/steps/teams';
 
 const INVITATION = createInvitationMessage('EAGLES', 'K7MQ4X');
 

@@ -2,16 +2,17 @@ import { act, fireEvent } from '@testing-library/react-native';
 
 import { formatDate } from '../../utils/dates';
 import { readCollection } from '../support/admin';
-import {
-  addCornerDrill,
-  createTeamWithPlayer,
-  getRelativeDate,
-  recordProgress,
-} from '../support/assignments';
 import { delayNextResponse, dropNextRequest, dropNextResponse } from '../support/callableFaults';
-import { launchOnDashboard, launchOnPlayerDetail } from '../support/coach';
-import { createAssignment, createDrill, createPlayer } from '../support/fixtures';
+import { getRelativeDate } from '../support/dates';
+import {
+  createAssignment,
+  createDrill,
+  createPlayer,
+  createTeamWithPlayer,
+  recordProgress,
+} from '../support/fixtures';
 import { launchPhone } from '../support/phone';
+import { addCornerDrill, launchOnDashboard, launchOnPlayerDetail } from '../support/steps/coach';
 
 let team;
 let player;

@@ -8,8 +8,8 @@ import {
   createStoredSession,
   createTeam,
 } from '../support/fixtures';
-import { finishSession, getSessionTotal, logSet, logShots } from '../support/liveSession';
 import { launchPhone } from '../support/phone';
+import { finishSession, getSessionTotal, logSet, logShots } from '../support/steps/liveSession';
 
 let phone;
 

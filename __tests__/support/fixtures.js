@@ -12,6 +12,7 @@ import {
   createIdentity,
 } from './firebaseClient';
 import { fileTeardown } from './teardown';
+import { waitUntil } from './waitUntil';
 
 const SESSION_DURATION_MS = 60_000;
 // The first call of a function waits for the emulator to start a worker.
@@ -61,6 +62,12 @@ export async function createPlayer(team, accountOptions) {
   const player = await createAccount(accountOptions);
   await joinTeam(player, team);
   return player;
+}
+
+/** Resolves to `{ team, player }`. The player is Maya Chen, and team.coach is the coach's account. */
+export async function createTeamWithPlayer(playerOptions) {
+  const team = await createTeam(await createAccount({ displayName: 'Coach Rivera' }));
+  return { team, player: await createPlayer(team, playerOptions) };
 }
 
 export function createDrill(fields) {
@@ -119,4 +126,18 @@ export async function createStoredSession(
     ...fields,
   });
   return readDocument(`sessions/${id}`);
+}
+
+/** Stores a session on assignment's first drill, and resolves when the trigger has counted it. */
+export async function recordProgress(
+  player,
+  assignment,
+  { attempts = 20, makes = 9, ...fields } = {},
+) {
+  const zoneTotals = { 9: { attempts, makes } };
+  const session = await createStoredSession(player, { assignment, zoneTotals, ...fields });
+  await waitUntil(async () => {
+    const progress = await readDocument(`progress/${assignment.id}_${player.id}`);
+    return progress.sessionId === session.id;
+  });
 }

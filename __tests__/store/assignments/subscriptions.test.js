@@ -9,8 +9,8 @@ import {
   createOwnExpiredSubscription,
 } from '../../../store/assignments/playerSubscriptions';
 import { updateDocument } from '../../support/admin';
-import { createTeamWithPlayer, getRelativeDate, recordProgress } from '../../support/assignments';
-import { createAssignment } from '../../support/fixtures';
+import { getRelativeDate } from '../../support/dates';
+import { createAssignment, createTeamWithPlayer, recordProgress } from '../../support/fixtures';
 import { testTeardown } from '../../support/teardown';
 
 const TODAY = getRelativeDate(0);

@@ -1,6 +1,6 @@
 import { act, fireEvent } from '@testing-library/react-native';
 
-import { getZone } from '../../functions/domain/zones';
+import { getZone } from '../../../functions/domain/zones';
 
 export async function selectZone(phone, zoneId) {
   await phone.press(new RegExp(`^${getZone(zoneId).name}, `));
