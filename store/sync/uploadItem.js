@@ -13,7 +13,8 @@ import { cancelSessionDeletion, resolveDeletedItem } from './deletionConflicts';
 import { applyRemoteDeletions } from './remoteChanges';
 import { itemRejected, itemsRemoved, selectQueueItem } from './syncSlice';
 
-const SHOT_BATCH_SIZE = 200;
+// The SDK's work on the JavaScript thread grows with the square of a batch's size.
+const SHOT_BATCH_SIZE = 50;
 
 /** Returns the Firestore writes of item, as functions to call in order. */
 function createWrites(context, item, entries) {

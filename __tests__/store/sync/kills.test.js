@@ -124,14 +124,14 @@ describe('an upload that stops between two batches of shots', () => {
     account = await createAccount({ hasProfile: false });
     proxy = await startEmulatorProxy();
     device = await launchSyncDevice(account, proxy.hosts);
-    // A batch of 200 shots is about 50 KB.
-    proxy.dropPacketsAfter(70_000);
-    sessionId = saveFreeSession(device, Array(400).fill(true));
+    // A batch of 50 shots is about 13 KB.
+    proxy.dropPacketsAfter(20_000);
+    sessionId = saveFreeSession(device, Array(100).fill(true));
     await waitUntil(proxy.isDropping);
   });
 
   test('leaves the session local', async () => {
-    expect((await readServerTotals(account))[sessionId].shots.attempts).toBe(200);
+    expect((await readServerTotals(account))[sessionId].shots.attempts).toBe(50);
     expect(device.select(selectAllSessions)).toMatchObject([{ syncState: 'local' }]);
   });
 
@@ -142,6 +142,6 @@ describe('an upload that stops between two batches of shots', () => {
 
     await device.launch();
 
-    await expectSettledSessions(account, device, { [sessionId]: { attempts: 400, makes: 400 } });
+    await expectSettledSessions(account, device, { [sessionId]: { attempts: 100, makes: 100 } });
   });
 });
