@@ -82,8 +82,9 @@ export const FAULT_COMMANDS = {
   },
 
   keepUnfinishedSessions(device) {
-    for (const { id } of device.select(selectAllSessions))
+    for (const { id } of device.select(selectAllSessions)) {
       device.dispatch(keepUnfinishedSession(id));
+    }
   },
 
   async completeUploads(device) {
