@@ -27,6 +27,13 @@ const SHARED_FOOTNOTE = {
   text: 'Sharing is on, so this coach will see all your free sessions, past ones too. You can turn it off in Settings.',
 };
 
+const MAX_BUTTON_NAME_LENGTH = 28;
+
+function getJoinLabel(teamName) {
+  if (!teamName) return 'Join';
+  return teamName.length > MAX_BUTTON_NAME_LENGTH ? 'Join this team' : `Join ${teamName}`;
+}
+
 function LookupResult({ form }) {
   if (form.isLookingUp) return <Skeleton rowCount={1} />;
   if (form.teamName) {
@@ -52,7 +59,7 @@ export function JoinTeamScreen({ navigation }) {
       header={<NavigationBar onClose={navigation.goBack} />}
       footer={
         <Button
-          label={form.teamName ? `Join ${form.teamName}` : 'Join'}
+          label={getJoinLabel(form.teamName)}
           isDisabled={!form.canJoin}
           isLoading={form.isJoining}
           onPress={form.joinTeam}

@@ -109,7 +109,7 @@ export function TeamDashboardScreen({ navigation, route }) {
           <>
             <SectionHeader
               title="Active assignments"
-              actionLabel="Past"
+              actionLabel="See past"
               actionAccessibilityLabel="Past assignments"
               onAction={() => openRoute(ROUTES.pastAssignments)}
             />

@@ -4,7 +4,7 @@ import { SPACING } from '../../constants/theme';
 import { TeamAssignmentCard } from '../assignments/TeamAssignmentCard';
 
 const CARD_GAP = SPACING.sm;
-const NEXT_CARD_VISIBLE_WIDTH = 56;
+const NEXT_CARD_VISIBLE_WIDTH = 40;
 
 /** One scrolling row of cards, so that the roster stays in view whatever the assignment count. */
 export function AssignmentCarousel({ assignments, today, onOpen }) {

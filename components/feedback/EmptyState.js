@@ -21,7 +21,7 @@ export function EmptyState({ icon, color, title, message, actionLabel, onAction,
         {preventOrphan(title)}
       </AppText>
       {message && (
-        <AppText color={COLORS.textSecondary} align="center">
+        <AppText color={COLORS.textSecondary} align="center" style={styles.message}>
           {preventOrphan(message)}
         </AppText>
       )}
@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.court,
     backgroundColor: COLORS.background,
   },
+  message: { alignSelf: 'center', maxWidth: 296 },
   actions: { gap: SPACING.md, marginTop: SPACING.md },
 });

@@ -9,7 +9,7 @@ function ActionTile({ label, icon, color, onPress }) {
   return (
     <Card aria-label={label} onPress={() => onPress()} style={styles.tile}>
       <Icon name={icon} color={color} />
-      <AppText variant="captionStrong" align="center">
+      <AppText variant="captionStrong" align="center" numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </AppText>
     </Card>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACING } from '../../constants/theme';
+import { wrapAtSeparators } from '../../utils/lineBreaks';
 import { AppText } from '../common/AppText';
 
 const MAX_FULL_SIZE_LENGTH = 24;
@@ -15,7 +16,7 @@ export function ScreenTitle({ title, subtitle, trailing }) {
         >
           {title}
         </AppText>
-        {subtitle && <AppText color={COLORS.textSecondary}>{subtitle}</AppText>}
+        {subtitle && <AppText color={COLORS.textSecondary}>{wrapAtSeparators(subtitle)}</AppText>}
       </View>
       {trailing}
     </View>

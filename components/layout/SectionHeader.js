@@ -21,7 +21,6 @@ export function SectionHeader({ title, caption, actionLabel, actionAccessibility
           label={actionLabel}
           accessibilityLabel={actionAccessibilityLabel}
           onPress={onAction}
-          style={styles.action}
         />
       )}
     </View>
@@ -51,6 +50,5 @@ const styles = StyleSheet.create({
     marginBottom: -SPACING.md,
   },
   title: { flex: 1 },
-  action: { alignItems: 'flex-end' },
   label: { marginTop: SPACING.sm },
 });

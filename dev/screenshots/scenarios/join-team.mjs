@@ -55,7 +55,7 @@ export const scenarios = {
     await app.waitForText('Is this your team?');
     await app.capture('longest');
 
-    await app.tap(`Join ${team.name}`);
+    await app.tap('Join this team');
     await app.waitForText('Already a member');
     await app.capture('already-member');
   },

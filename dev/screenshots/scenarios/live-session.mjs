@@ -60,7 +60,8 @@ export const scenarios = {
     await logSet(app, 13, { attempts: 5, makes: 2 });
     await logShots(app, 13, ['Make', 'Make', 'Make']);
     await app.advanceClock(8.6 * MINUTE_MS);
-    await app.waitForText(/^Time (?!00)/);
+    // The timer shows the new time at its next tick. A small phone has no timer to wait for.
+    await app.page.waitForTimeout(1000);
     await app.capture('assigned');
     await selectZone(app, 11);
     await app.capture('off-target');
