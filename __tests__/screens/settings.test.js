@@ -147,6 +147,20 @@ describe('sign-out', () => {
     expect(await phone.findByText('1 session not synced yet')).toBeOnTheScreen();
   });
 
+  test('does not count a discarded session as an unsynced one', async () => {
+    const phone = await launchPhone(account);
+    await phone.goOffline();
+    await phone.press('Start Free Session');
+    await logShots(phone, 11, ['Make']);
+    await phone.press('Close');
+    await phone.press('Discard');
+    await phone.openTab('Settings');
+
+    await phone.press('Sign out');
+
+    expect(await phone.findByText('1 deletion not synced yet')).toBeOnTheScreen();
+  });
+
   test('does not promise to keep a session that full storage could not hold', async () => {
     const phone = await launchPhone(account);
     jest.spyOn(phone.storage, 'multiSet').mockRejectedValue(new Error('database or disk is full'));

@@ -1,8 +1,8 @@
 import { formatQuantity } from '../../utils/format';
 import { ConfirmDialog } from '../overlay/ConfirmDialog';
 
-function getContent(unsyncedSessionCount, isStorageFull) {
-  if (unsyncedSessionCount === 0) {
+function getContent(sessionCount, deletionCount, isStorageFull) {
+  if (sessionCount === 0 && deletionCount === 0) {
     return {
       icon: 'logout',
       title: 'Sign out?',
@@ -11,9 +11,13 @@ function getContent(unsyncedSessionCount, isStorageFull) {
       confirmLabel: 'Sign out now',
     };
   }
+  const unsyncedWork =
+    sessionCount > 0
+      ? formatQuantity(sessionCount, 'session')
+      : formatQuantity(deletionCount, 'deletion');
   return {
     icon: 'cloud-alert-outline',
-    title: `${formatQuantity(unsyncedSessionCount, 'session')} not synced yet`,
+    title: `${unsyncedWork} not synced yet`,
     message: isStorageFull
       ? 'This phone is out of storage, so signing out now would lose unsynced work. Reconnect first to upload it.'
       : 'Unsynced work stays on this phone, hidden from other accounts, and uploads the next time you sign in here.',
@@ -22,10 +26,10 @@ function getContent(unsyncedSessionCount, isStorageFull) {
   };
 }
 
-export function SignOutDialog({ unsyncedSessionCount, isStorageFull, onConfirm, onCancel }) {
+export function SignOutDialog({ sessionCount, deletionCount, isStorageFull, onConfirm, onCancel }) {
   return (
     <ConfirmDialog
-      {...getContent(unsyncedSessionCount, isStorageFull)}
+      {...getContent(sessionCount, deletionCount, isStorageFull)}
       cancelLabel="Stay signed in"
       onConfirm={onConfirm}
       onCancel={onCancel}

@@ -11,9 +11,7 @@ export function useSignOut() {
   const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   // The queue changes with each checkpoint, which must not render a hidden Settings screen.
-  const unsyncedSessionCount = useSelector((state) =>
-    isConfirming ? selectQueue(state).length : 0,
-  );
+  const queue = useSelector((state) => (isConfirming ? selectQueue(state) : null));
   const isStorageFull = useSelector(selectHasWriteFailure);
 
   function signOut() {
@@ -26,7 +24,8 @@ export function useSignOut() {
     openDialog: () => setIsConfirming(true),
     dialogProps: isConfirming
       ? {
-          unsyncedSessionCount,
+          sessionCount: queue.filter((item) => item.type !== 'delete').length,
+          deletionCount: queue.filter((item) => item.type === 'delete').length,
           isStorageFull,
           onConfirm: signOut,
           onCancel: () => setIsConfirming(false),
