@@ -57,7 +57,12 @@ async function expectConvergence(commands) {
   const devices = [createSyncDevice(account), createSyncDevice(account)];
   const sessions = new Map();
   const endTimes = new Map();
-  const models = devices.map(() => ({ sessions, endTimes, liveEntries: [] }));
+  const models = devices.map((device, index) => ({
+    sessions,
+    endTimes,
+    liveEntries: [],
+    otherDevice: devices[1 - index],
+  }));
   await Promise.all(devices.map((device) => device.launch()));
 
   for (const { type, deviceIndex, ...fields } of commands) {

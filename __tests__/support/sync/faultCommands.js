@@ -17,6 +17,7 @@ import { waitForStorage } from './localStore';
 import { createLocalAssignment, startAssignment } from './sessionActions';
 import { interruptStorageAfter } from './storageFaults';
 
+const DOWNLOAD_DELAY_MS = 150;
 const ASSIGNMENT = createLocalAssignment([{ zoneIds: [1, 2, 3, 4, 5, 6, 7] }, {}]);
 
 /**
@@ -73,12 +74,21 @@ export const FAULT_COMMANDS = {
     model.sessions.delete(id);
   },
 
-  /** Deletes each checkpoint whose session has since finished with other attempts. It must survive. */
-  deleteOutdatedCheckpoints(device, model) {
-    for (const { id, attempts } of device.select(selectAllSessions)) {
-      const entries = model.sessions.get(id);
-      if (entries && sumTotals(entries).attempts !== attempts) device.dispatch(deleteSession(id));
-    }
+  /** device finishes offline, and the other device deletes the checkpoint. The session must survive. */
+  async deleteOutdatedCheckpoint(device, model, { isDeletedOffline, ...entryFields }) {
+    const { otherDevice } = model;
+    FAULT_COMMANDS.logEntry(device, model, { isAssigned: true, ...entryFields });
+    await Promise.all([device, otherDevice].map(FAULT_COMMANDS.completeUploads));
+    await sleep(DOWNLOAD_DELAY_MS);
+    await device.goOffline();
+    FAULT_COMMANDS.logEntry(device, model, entryFields);
+    const sessionId = device.select(selectLiveSessionId);
+    const { attempts } = sumTotals(model.liveEntries);
+    FAULT_COMMANDS.finishSession(device, model);
+
+    if (isDeletedOffline) await otherDevice.goOffline();
+    const checkpoint = otherDevice.select(selectSessionById, sessionId);
+    if (checkpoint?.attempts !== attempts) otherDevice.dispatch(deleteSession(sessionId));
   },
 
   keepUnfinishedSessions(device) {
@@ -116,7 +126,11 @@ export const faultSequenceArbitrary = fc.array(
     createWeightedCommand(1, 'killDuringFinish', { keyCount: fc.nat(2) }),
     createWeightedCommand(1, 'discardSession'),
     createWeightedCommand(3, 'deleteSession', { sessionIndex: fc.nat() }),
-    createWeightedCommand(3, 'deleteOutdatedCheckpoints'),
+    createWeightedCommand(1, 'deleteOutdatedCheckpoint', {
+      isDeletedOffline: fc.boolean(),
+      zoneId: zoneIdArbitrary,
+      counts: countsArbitrary,
+    }),
     createWeightedCommand(1, 'keepUnfinishedSessions'),
     createWeightedCommand(2, 'completeUploads'),
     createWeightedCommand(1, 'goOffline'),
