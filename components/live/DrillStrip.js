@@ -8,7 +8,11 @@ import {
 } from '../../functions/domain/progress.js';
 import { ROW_HEIGHTS } from '../../utils/live/liveLayout';
 import { getOffTargetWarning } from '../../utils/live/liveText';
-import { formatDrillReps, formatZoneNames } from '../../utils/workouts/workoutText';
+import {
+  formatDrillReps,
+  formatZoneNames,
+  formatZoneNumbers,
+} from '../../utils/workouts/workoutText';
 import { AppText } from '../common/AppText';
 import { Figure } from '../common/Figure';
 import { Icon } from '../common/Icon';
@@ -50,8 +54,13 @@ function DrillTitle({ drill, position, isCompact }) {
           {drill.name}
         </AppText>
         {isCompact && (
-          <AppText variant="caption" color={COLORS.textSecondary} style={styles.position}>
-            {position}
+          <AppText
+            variant="micro"
+            color={COLORS.textSecondary}
+            numberOfLines={1}
+            style={styles.position}
+          >
+            {`${position} · ${formatZoneNumbers(drill.zoneIds)}`}
           </AppText>
         )}
         <Icon name="chevron-down" size={ICON_SIZES.sm} color={COLORS.textSecondary} />
@@ -127,7 +136,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   title: { flexShrink: 1 },
-  position: { flexShrink: 0 },
+  position: { flexShrink: 0, maxWidth: '50%' },
   bars: { flexDirection: 'row', gap: 3, marginBottom: 2 },
   bar: { minWidth: 6 },
 });

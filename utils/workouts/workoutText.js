@@ -35,3 +35,8 @@ export function formatZoneNames(zoneIds, maxNameCount = 2) {
   if (zoneIds.length > maxNameCount) return formatQuantity(zoneIds.length, 'zone');
   return zoneIds.map((zoneId) => getZone(zoneId).name).join(', ');
 }
+
+/** Formats zoneIds by the numbers on the court, where their names do not fit: "Zones 9, 13". */
+export function formatZoneNumbers(zoneIds) {
+  return `${zoneIds.length === 1 ? 'Zone' : 'Zones'} ${zoneIds.join(', ')}`;
+}

@@ -10,3 +10,10 @@ test("formatWorkoutProgress does not count one drill's extra shots toward anothe
     '20 of 30 shots',
   );
 });
+
+test.each([
+  [[8], 'Zone 8'],
+  [[9, 13], 'Zones 9, 13'],
+])('formatZoneNumbers formats %j as "%s"', (zoneIds, expectedText) => {
+  expect(formatZoneNumbers(zoneIds)).toBe(expectedText);
+});
