@@ -19,6 +19,10 @@ function parseDrillFields(session) {
   };
 }
 
+function pickTotalsFields({ userId, startedAt, attempts, makes, zoneTotals }) {
+  return { userId, startedAt, attempts, makes, zoneTotals };
+}
+
 function createRangeConstraints({ assignmentId, maxCount, startTime }) {
   if (assignmentId) return [where('assignmentId', '==', assignmentId)];
   return [
@@ -30,7 +34,8 @@ function createRangeConstraints({ assignmentId, maxCount, startTime }) {
 /**
  * Reports playerId's finished sessions in range: `{ startTime }`, the newest `{ maxCount }`, or
  * `{ assignmentId }`. teamId selects that team's assigned sessions, or free sessions when null: the
- * rules allow a coach only these two queries.
+ * rules allow a coach only these two queries. A startTime can match thousands of sessions, so those
+ * have only the fields that totals need.
  */
 export function subscribeToPlayerSessions({ firestore }, { playerId, teamId, range }, observer) {
   const sessionsQuery = query(
@@ -39,9 +44,10 @@ export function subscribeToPlayerSessions({ firestore }, { playerId, teamId, ran
     where('teamId', '==', teamId),
     ...createRangeConstraints(range),
   );
+  const convertSession = 'startTime' in range ? pickTotalsFields : parseDrillFields;
   return subscribeToQuery(sessionsQuery, {
     ...observer,
     onData: (sessions) =>
-      observer.onData(sessions.filter((session) => session.endedAt !== null).map(parseDrillFields)),
+      observer.onData(sessions.filter((session) => session.endedAt !== null).map(convertSession)),
   });
 }
