@@ -124,6 +124,8 @@ export class AppDriver {
 
   async goOffline() {
     await this.context.setOffline(true);
+    // The app learns of it only when its connection probe fails.
+    await this.page.waitForFunction(() => !window.isAppOnline);
     await this.waitForIdle();
   }
 

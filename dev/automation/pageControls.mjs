@@ -5,10 +5,17 @@ export function installPageControls() {
   const readFaults = () => JSON.parse(sessionStorage.getItem('deviceFaults')) ?? {};
 
   window.onDependenciesCreated = ({ dependencies, signIn }) => {
-    const { clock, storage } = dependencies;
+    const { clock, network, storage } = dependencies;
     window.controls = { signIn };
 
     clock.now = () => Date.now() + (readFaults().clockOffsetMs ?? 0);
+
+    const subscribeToNetwork = network.subscribe;
+    network.subscribe = (listener) =>
+      subscribeToNetwork((isConnected) => {
+        listener(isConnected);
+        window.isAppOnline = isConnected;
+      });
 
     for (const methodName of ['setItem', 'multiSet']) {
       const write = storage[methodName];

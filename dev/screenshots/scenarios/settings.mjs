@@ -42,19 +42,20 @@ export const scenarios = {
   },
 
   async unsynced(app, seeder) {
-    await app.launch(await seeder.createUser());
-    await app.waitForText('No shots yet');
-    await logOfflineSession(app);
-    await app.tap('Settings');
+    await openSettings(app, await seeder.createUser());
     await app.capture('empty');
 
+    await app.tap('Home');
+    await logOfflineSession(app);
+    await app.tap('Settings');
     await app.tap('Sign out');
     await app.capture('sign-out-unsynced');
   },
 
   async storageFull(app, seeder) {
-    await app.launch(await seeder.createUser());
-    await app.waitForText('No shots yet');
+    await openSettings(app, await seeder.createUser());
+    await app.waitForText('not on a team yet');
+    await app.tap('Home');
     await app.setStorageFull();
     await logOfflineSession(app);
     await app.tap('Settings');
