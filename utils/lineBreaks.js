@@ -1,7 +1,7 @@
 const NO_BREAK_SPACE = '\u00A0';
 const PHRASE_SEPARATOR = ' · ';
 // A longer unbreakable run can exceed a narrow column, and is then split inside a word.
-const MAX_UNBREAKABLE_LENGTH = 20;
+const MAX_UNBREAKABLE_LENGTH = 21;
 const MAX_SINGLE_LINE_LENGTH = 28;
 
 /** Makes phrase wrap as one word, unless it is longer than MAX_UNBREAKABLE_LENGTH. */
