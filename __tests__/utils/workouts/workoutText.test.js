@@ -1,4 +1,4 @@
-import { formatWorkoutProgress } from '../../../utils/workouts/workoutText';
+import { formatWorkoutProgress, formatZoneNumbers } from '../../../utils/workouts/workoutText';
 
 test("formatWorkoutProgress does not count one drill's extra shots toward another", () => {
   const drills = [
