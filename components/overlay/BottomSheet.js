@@ -83,7 +83,7 @@ export function BottomSheet({ title, footer, onDismiss, children }) {
               <View collapsable={false}>
                 <View style={styles.handle} />
                 <View style={styles.header}>
-                  <AppText role="heading" variant="heading" numberOfLines={2} style={styles.fill}>
+                  <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
                     {title}
                   </AppText>
                   <IconButton icon="close" accessibilityLabel="Close sheet" onPress={onDismiss} />
@@ -124,6 +124,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
     backgroundColor: COLORS.outline,
   },
+  title: { flex: 1, paddingVertical: SPACING.sm },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

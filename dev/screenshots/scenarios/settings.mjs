@@ -49,7 +49,7 @@ export const scenarios = {
     await logOfflineSession(app);
     await app.tap('Settings');
     await app.tap('Sign out');
-    await app.capture('sign-out-unsynced');
+    await app.capture('sign-out-offline');
   },
 
   async storageFull(app, seeder) {
