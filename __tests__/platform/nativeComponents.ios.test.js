@@ -8,10 +8,15 @@ import { BottomSheet } from '../../components/overlay/BottomSheet';
 import { ConfirmDialog } from '../../components/overlay/ConfirmDialog';
 import { OverlayHost } from '../../components/overlay/Overlay';
 
-const DIALOG_PROPS = { title: 'Discard?', confirmLabel: 'Discard', onCancel: jest.fn() };
+const DIALOG_PROPS = {
+  message: 'Its shots are deleted.',
+  title: 'Discard?',
+  confirmLabel: 'Discard',
+  onCancel: jest.fn(),
+};
 const BUTTON = <Button key="button" label="Add drill" />;
 const SHEET = <BottomSheet key="sheet" title="New drill" />;
-const DIALOG = <ConfirmDialog message="Its shots are deleted." key="dialog" {...DIALOG_PROPS} />;
+const DIALOG = <ConfirmDialog key="dialog" {...DIALOG_PROPS} />;
 
 function Providers({ children }) {
   return (
@@ -88,9 +93,7 @@ describe('a screen reader', () => {
   });
 
   test('cannot dismiss a pending dialog with the escape gesture', async () => {
-    await renderElements(
-      <ConfirmDialog message="Its shots are deleted." {...DIALOG_PROPS} isPending />,
-    );
+    await renderElements(<ConfirmDialog {...DIALOG_PROPS} isPending />);
 
     fireEvent(screen.getByTestId('modal'), 'accessibilityEscape');
 
