@@ -4,6 +4,7 @@ import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 
 import { findMissingIndexes } from '../../rules/support/indexes';
+import { retryClosedTransactions } from './closedTransactions';
 
 // Each test file gets an empty project that the Functions emulator does not watch.
 const projectId = `demo-handlers-${randomUUID().slice(0, 8)}`;
@@ -11,6 +12,7 @@ const app = initializeApp({ projectId });
 
 export const auth = getAuth(app);
 export const firestore = getFirestore(app);
+retryClosedTransactions(firestore);
 
 afterAll(async () => {
   await firestore.terminate();
