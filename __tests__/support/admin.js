@@ -18,10 +18,25 @@ import { AUTH_EMULATOR_URL, FIRESTORE_ADDRESS, PROJECT_ID } from './firebaseClie
 
 // The emulators give this token admin access, so it bypasses the security rules.
 const ADMIN_TOKEN = 'owner';
+const MAX_REQUEST_ATTEMPTS = 3;
 
 // Firestore Lite has no cache and no open connection, and it loads much faster than firebase-admin.
 const firestore = getFirestore(initializeApp({ projectId: PROJECT_ID }, 'admin'));
 connectFirestoreEmulator(firestore, ...FIRESTORE_ADDRESS, { mockUserToken: ADMIN_TOKEN });
+
+/**
+ * The emulator occasionally answers a valid request with HTTP 500, which has the code 'unknown'.
+ * The full SDK retries that and Firestore Lite does not. sendRequest must be safe to repeat.
+ */
+async function retryServerError(sendRequest) {
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      return await sendRequest();
+    } catch (error) {
+      if (error.code !== 'unknown' || attemptCount === MAX_REQUEST_ATTEMPTS) throw error;
+    }
+  }
+}
 
 function convertToRecord(snapshot) {
   const fields = Object.entries(snapshot.data()).map(([name, value]) => [
@@ -34,28 +49,30 @@ function convertToRecord(snapshot) {
 
 /** Resolves to the record at path, with times in epoch milliseconds, or null if there is none. */
 export async function readDocument(path) {
-  const snapshot = await getDoc(doc(firestore, path));
+  const snapshot = await retryServerError(() => getDoc(doc(firestore, path)));
   return snapshot.exists() ? convertToRecord(snapshot) : null;
 }
 
 /** Resolves to the records at path whose fields equal those of filters, such as `{ userId }`. */
 export async function readCollection(path, filters = {}) {
   const constraints = Object.entries(filters).map(([name, value]) => where(name, '==', value));
-  const snapshot = await getDocs(query(collection(firestore, path), ...constraints));
+  const snapshot = await retryServerError(() =>
+    getDocs(query(collection(firestore, path), ...constraints)),
+  );
   return snapshot.docs.map(convertToRecord);
 }
 
 /** A Date in fields is stored as a Timestamp. */
 export function writeDocument(path, fields) {
-  return setDoc(doc(firestore, path), fields);
+  return retryServerError(() => setDoc(doc(firestore, path), fields));
 }
 
 export function updateDocument(path, fields) {
-  return updateDoc(doc(firestore, path), fields);
+  return retryServerError(() => updateDoc(doc(firestore, path), fields));
 }
 
 export function deleteDocument(path) {
-  return deleteDoc(doc(firestore, path));
+  return retryServerError(() => deleteDoc(doc(firestore, path)));
 }
 
 export async function hasAuthUser(userId) {
