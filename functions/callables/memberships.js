@@ -26,6 +26,15 @@ import {
 import { createRefusal, parseRequest } from '../services/refusals.js';
 import { assertTeamExists, findCoachedTeam } from '../services/teams.js';
 
+/** The SDK runs a transaction again when its commit's outcome is unknown, even if it succeeded. */
+function isJoinedByThisCall({ now }, membership) {
+  return (
+    membership.get('role') === 'player' &&
+    membership.get('status') === 'active' &&
+    membership.get('joinedAt').toMillis() === now
+  );
+}
+
 function assertCanJoin(team, membership) {
   const userId = membership.get('userId');
   if (membership.get('status') === 'active') {
@@ -60,6 +69,8 @@ export async function joinTeam(context, request) {
     const membership = await scope.transaction.get(
       getMembershipReference(firestore, team.id, userId),
     );
+    if (isJoinedByThisCall(scope, membership)) return { teamId: team.id };
+
     assertCanJoin(team, membership);
     await assertBelowMembershipLimit(scope);
     await assertBelowPlayerLimit(scope, team.id);

@@ -53,6 +53,14 @@ describe('joinTeam', () => {
     expect(await readEvents(team)).toMatchObject([{ type: 'joined', userId }]);
   });
 
+  test('succeeds when its transaction runs again after committing', async () => {
+    const team = await createTeam();
+    const userId = await createUser();
+    await joinTeam(userId, team, 1000);
+
+    expect(await joinTeam(userId, team, 1000)).toEqual({ teamId: team.id });
+  });
+
   test('refuses an active player', async () => {
     const team = await createTeam();
 
