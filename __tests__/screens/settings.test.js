@@ -74,6 +74,7 @@ test('exports the sessions through the share sheet', async () => {
   await createStoredSession(account);
   const phone = await launchPhone(account);
   await phone.findByLabelText(/^Free session, /);
+  await waitFor(() => expect(phone.queryByText(/^Loading your/)).not.toBeOnTheScreen());
   await phone.openTab('Settings');
 
   await phone.press('Export sessions');
