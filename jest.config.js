@@ -17,6 +17,11 @@ const SHARED_OPTIONS = {
   clearMocks: true,
 };
 
+const SETUP_FILES = [
+  `${SUPPORT_DIRECTORY}/setup.js`,
+  `${SUPPORT_DIRECTORY}/setupStreamRestarts.js`,
+];
+
 function createNativeProject(platform, directories) {
   return {
     ...SHARED_OPTIONS,
@@ -30,7 +35,7 @@ function createNativeProject(platform, directories) {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/node_modules/@react-native-google-signin/google-signin/jest/build/jest/setup.js',
     ],
-    setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/setupNative.js`, `${SUPPORT_DIRECTORY}/setup.js`],
+    setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/setupNative.js`, ...SETUP_FILES],
   };
 }
 
@@ -46,7 +51,7 @@ module.exports = {
         (directory) => `<rootDir>/__tests__/${directory}/`,
       ),
       transform: { '\\.m?js$': 'babel-jest' },
-      setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/setup.js`],
+      setupFilesAfterEnv: SETUP_FILES,
     },
     createNativeProject('ios', IOS_DIRECTORIES),
     createNativeProject('android', ANDROID_DIRECTORIES),

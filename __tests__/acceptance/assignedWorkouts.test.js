@@ -1,3 +1,4 @@
+/** @cloud-functions */
 import { createAssignment, createTeamWithPlayer } from '../support/fixtures';
 import { launchPhone } from '../support/phone';
 import { addCornerDrill, openTeamFromHome } from '../support/steps/coach';

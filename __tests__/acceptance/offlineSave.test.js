@@ -1,3 +1,4 @@
+/** @cloud-functions */
 import { act } from '@testing-library/react-native';
 
 import { createAssignment, createTeamWithPlayer } from '../support/fixtures';

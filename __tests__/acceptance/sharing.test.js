@@ -1,3 +1,4 @@
+/** @cloud-functions */
 import { readCollection } from '../support/admin';
 import { createAssignment, createStoredSession, createTeamWithPlayer } from '../support/fixtures';
 import { launchPhone } from '../support/phone';

@@ -1,3 +1,4 @@
+/** @cloud-functions */
 import { deleteDoc, doc } from 'firebase/firestore';
 
 import { callFunction } from '../../services/callableService';

@@ -1,3 +1,4 @@
+/** @cloud-functions */
 import { updateDocument, writeDocument } from '../support/admin';
 import {
   createAssignment,

@@ -1,3 +1,4 @@
+/** @cloud-functions */
 import { fireEvent } from '@testing-library/react-native';
 
 import { createAccount, createAssignment, createPlayer, createTeam } from '../support/fixtures';

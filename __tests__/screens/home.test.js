@@ -1,3 +1,4 @@
+/** @cloud-functions */
 import { CURSORS_KEY, SESSION_PREFIX } from '../../services/sessions/storageKeys';
 import { createAccount, createTeam } from '../support/fixtures';
 import { createSessionOnDate, launchOnTab } from '../support/sessionHistory';

@@ -1,3 +1,4 @@
+/** @cloud-functions */
 import { readCollection } from '../support/admin';
 import { getRelativeDate } from '../support/dates';
 import {

@@ -1,3 +1,4 @@
+/** @cloud-functions */
 import { getDayStartTime } from '../../utils/dates';
 import { readCollection, readDocument, updateDocument } from '../support/admin';
 import { getRelativeDate } from '../support/dates';

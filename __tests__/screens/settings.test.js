@@ -1,3 +1,4 @@
+/** @cloud-functions */
 import { fireEvent, waitFor } from '@testing-library/react-native';
 
 import { hasAuthUser, readDocument, writeDocument } from '../support/admin';

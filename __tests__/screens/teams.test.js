@@ -1,3 +1,4 @@
+/** @cloud-functions */
 import { createInvitationMessage } from '../../functions/domain/joinCode';
 import { MAX_FAILED_CODE_LOOKUPS } from '../../functions/domain/limits';
 import { readCollection, writeDocument } from '../support/admin';

@@ -1,3 +1,4 @@
+/** @cloud-functions */
 import { act, fireEvent } from '@testing-library/react-native';
 
 import { formatDate } from '../../utils/dates';

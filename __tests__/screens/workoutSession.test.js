@@ -1,3 +1,4 @@
+/** @cloud-functions */
 import { BUILT_IN_WORKOUTS } from '../../constants/builtInWorkouts';
 import { HOUR_MS } from '../../utils/dates';
 import {

@@ -1,4 +1,5 @@
 import { signInWithCredential } from 'firebase/auth';
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 
 import {
@@ -13,12 +14,11 @@ import { createMemoryStorage, openStorageConnection } from './fakes/storage';
 import { createFakeAppState, createFakeClock, createFakeNetwork } from './fakes/system';
 import {
   closeFirebaseClient,
-  connectFirestore,
   createFirebaseClient,
   createGoogleCredential,
   createIdentity,
-  disconnectFirestore,
 } from './firebaseClient';
+import { runningClients } from './firestoreStreams';
 import { testTeardown } from './teardown';
 
 /**
@@ -60,7 +60,8 @@ export function createDevice(account, hosts) {
         await signInWithCredential(firebase.auth, createGoogleCredential(account.identity));
       }
       isFirstStart = false;
-      if (!isFirestoreReachable) await disconnectFirestore(firebase);
+      if (!isFirestoreReachable) await disableNetwork(firebase.firestore);
+      runningClients.add(firebase);
       return device.dependencies;
     },
 
@@ -69,6 +70,7 @@ export function createDevice(account, hosts) {
       if (!device.dependencies) return;
       const { firebase, storage: storageConnection } = device.dependencies;
       device.dependencies = null;
+      runningClients.delete(firebase);
       storageConnection.close();
       await closeFirebaseClient(firebase);
     },
@@ -78,8 +80,8 @@ export function createDevice(account, hosts) {
       if (isReachable === isFirestoreReachable) return;
       isFirestoreReachable = isReachable;
       if (!device.dependencies) return;
-      const { firebase } = device.dependencies;
-      await (isReachable ? connectFirestore(firebase) : disconnectFirestore(firebase));
+      const { firestore } = device.dependencies.firebase;
+      await (isReachable ? enableNetwork(firestore) : disableNetwork(firestore));
     },
 
     async goOffline() {

@@ -5,19 +5,12 @@ import {
   GoogleAuthProvider,
   initializeAuth,
 } from 'firebase/auth';
-import {
-  connectFirestoreEmulator,
-  disableNetwork,
-  enableNetwork,
-  getFirestore,
-  terminate,
-} from 'firebase/firestore';
+import { connectFirestoreEmulator, getFirestore, terminate } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import { randomUUID } from 'node:crypto';
 
 import { createAuthStorage } from '../../services/authStorage';
 import { createMemoryStorage } from './fakes/storage';
-import { connectedClients } from './firestoreConnections';
 
 export const PROJECT_ID = process.env.GCLOUD_PROJECT;
 export const AUTH_EMULATOR_URL = `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}`;
@@ -48,7 +41,6 @@ export function createFirebaseClient({
 
   const firestore = getFirestore(app);
   connectFirestoreEmulator(firestore, ...parseAddress(firestoreHost));
-  connectedClients.add(firestore);
 
   const functions = getFunctions(app);
   connectFunctionsEmulator(functions, ...FUNCTIONS_ADDRESS);
@@ -56,18 +48,7 @@ export function createFirebaseClient({
   return { auth, firestore, functions };
 }
 
-export function connectFirestore({ firestore }) {
-  connectedClients.add(firestore);
-  return enableNetwork(firestore);
-}
-
-export function disconnectFirestore({ firestore }) {
-  connectedClients.delete(firestore);
-  return disableNetwork(firestore);
-}
-
 export async function closeFirebaseClient({ firestore }) {
-  connectedClients.delete(firestore);
   await terminate(firestore);
   await deleteApp(firestore.app);
 }

@@ -10,13 +10,22 @@ import {
   createFirebaseClient,
   createGoogleCredential,
   createIdentity,
+  PROJECT_ID,
 } from './firebaseClient';
+import { FUNCTIONS_PROJECT_ID } from './jest/projectIds';
 import { fileTeardown } from './teardown';
 import { waitUntil } from './waitUntil';
 
 const SESSION_DURATION_MS = 60_000;
 // The first call of a function waits for the emulator to start a worker.
 const CALL_TIMEOUT_MS = 80_000;
+
+function assertCloudFunctionsRun() {
+  if (PROJECT_ID === FUNCTIONS_PROJECT_ID) return;
+  throw new Error(
+    `Project ${PROJECT_ID} runs no Cloud Functions. Start the test file with /** @cloud-functions */`,
+  );
+}
 
 /**
  * Creates a user that no other test has. account.firebase is a client signed in as that user, and
@@ -41,8 +50,10 @@ export async function createAccount({
     hasProfile,
     identity,
     firebase,
-    callFunction: (name, request) =>
-      callFunction(firebase.functions, name, request, CALL_TIMEOUT_MS),
+    callFunction(name, request) {
+      assertCloudFunctionsRun();
+      return callFunction(firebase.functions, name, request, CALL_TIMEOUT_MS);
+    },
   };
 }
 

@@ -1,3 +1,4 @@
+/** @cloud-functions */
 import { revokeProviderAccess } from '../../../services/authService';
 import { completePendingDeletion } from '../../../services/pendingDeletionStorage';
 import { selectAccountStatus } from '../../../store/account/accountSlice';

@@ -1,3 +1,4 @@
+/** @cloud-functions */
 import {
   createLatestAssignmentsSubscription,
   createPendingPlayerSubscriptions,

@@ -1,3 +1,4 @@
+/** @cloud-functions */
 import { retainSubscription } from '../../../store/subscriptions/subscriptionThunks';
 import { MEMBERSHIPS_SUBSCRIPTION } from '../../../store/teams/membershipSubscriptions';
 import { createAccount, createTeam } from '../../support/fixtures';

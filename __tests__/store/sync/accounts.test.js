@@ -23,6 +23,7 @@ import {
 } from '../../support/sync/sessionActions';
 import { getStorageKey, getUnsyncedKeys } from '../../support/sync/storedRecords';
 import { launchSyncDevice } from '../../support/sync/syncDevice';
+import { waitUntil } from '../../support/waitUntil';
 
 const TOTALS = { attempts: 3, makes: 2 };
 
@@ -122,7 +123,7 @@ describe('with a synced session and an unsynced one', () => {
     await device.dispatch(startSync());
     await device.goOnline();
 
-    await device.waitWithReconnects(() => device.select(selectHasDownloadedSessions));
+    await waitUntil(() => device.select(selectHasDownloadedSessions));
     await device.kill();
     expect((await launchLocalStore(device)).select(selectAllSessions)).toMatchObject(
       sessions.map(({ id, workout }) => ({ id, workout })),

@@ -1,3 +1,4 @@
+/** @cloud-functions */
 import { discardLiveSession, finishLiveSession } from '../../../store/liveSession/lifecycleThunks';
 import { selectWorkoutDrillTotals } from '../../../store/liveSession/liveSessionSelectors';
 import { logSet, undoLastEntry } from '../../../store/liveSession/loggingThunks';

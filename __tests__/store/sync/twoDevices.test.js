@@ -16,6 +16,7 @@ import {
 } from '../../support/sync/sessionActions';
 import { interruptStorageAfter } from '../../support/sync/storageFaults';
 import { launchSyncDevice } from '../../support/sync/syncDevice';
+import { waitUntil } from '../../support/waitUntil';
 
 let account;
 let firstDevice;
@@ -129,9 +130,7 @@ describe('a session that is live on one device and unfinished on the other', () 
     await dispatchAndUpload(secondDevice, deleteSession(sessionId));
 
     firstDevice.dispatch(logSecondSet());
-    await firstDevice.waitWithReconnects(
-      () => firstDevice.select(selectLiveSessionId) !== sessionId,
-    );
+    await waitUntil(() => firstDevice.select(selectLiveSessionId) !== sessionId);
     await firstDevice.relaunch();
     const savedId = await dispatchAndUpload(firstDevice, finishLiveSession());
 

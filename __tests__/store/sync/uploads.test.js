@@ -99,9 +99,7 @@ describe('a rejected upload', () => {
     laterId = saveFreeSession(device);
     allowUpload = await denyUpload(account, rejectedId);
     await device.goOnline();
-    await device.waitWithReconnects(() =>
-      device.select(selectRejectedSessionIds).includes(rejectedId),
-    );
+    await waitUntil(() => device.select(selectRejectedSessionIds).includes(rejectedId));
   });
 
   test('does not block a later session', async () => {

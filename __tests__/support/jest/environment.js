@@ -1,12 +1,12 @@
 const { TestEnvironment } = require('jest-environment-node');
 
 const { emulators } = require('../../../firebase.json');
+const { FUNCTIONS_PROJECT_ID, getWorkerProjectId } = require('./projectIds');
 
 const formatAddress = ({ port }) => `127.0.0.1:${port}`;
 
 // `npm test` overrides the addresses. The defaults are those of `npm run dev`.
 const DEFAULT_VARIABLES = {
-  GCLOUD_PROJECT: 'demo-spotup',
   FIREBASE_AUTH_EMULATOR_HOST: formatAddress(emulators.auth),
   FIRESTORE_EMULATOR_HOST: formatAddress(emulators.firestore),
   FUNCTIONS_EMULATOR_HOST: formatAddress(emulators.functions),
@@ -24,6 +24,12 @@ function fetchWithoutKeepAlive(input, options) {
   return fetch(request);
 }
 
+// In the Firestore emulator, clients of one project disturb each other's streams and commits.
+function getProjectId({ docblockPragmas }) {
+  if ('cloud-functions' in docblockPragmas) return FUNCTIONS_PROJECT_ID;
+  return getWorkerProjectId(process.env.JEST_WORKER_ID);
+}
+
 module.exports = class EmulatorTestEnvironment extends TestEnvironment {
   // Not in setup(), which runs after the preset's setup files have read the variables.
   constructor(config, context) {
@@ -31,6 +37,7 @@ module.exports = class EmulatorTestEnvironment extends TestEnvironment {
     for (const [name, value] of Object.entries(DEFAULT_VARIABLES)) {
       this.global.process.env[name] ??= value;
     }
+    this.global.process.env.GCLOUD_PROJECT = getProjectId(context);
     this.global.fetch = fetchWithoutKeepAlive;
     // A test sees a copy of process.env, and Date reads TZ only from the original.
     this.global.setProcessTimeZone = (timeZone) => {

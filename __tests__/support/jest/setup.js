@@ -2,8 +2,6 @@ import { assertNoConsoleMessages, recordConsoleMessages } from '../consoleMessag
 import { fileTeardown, testTeardown } from '../teardown';
 import { resetTimeZone } from '../timeZone';
 
-jest.retryTimes(Number(process.env.TEST_RETRY_COUNT ?? 0), { logErrorsBeforeRetry: true });
-
 resetTimeZone();
 
 beforeEach(recordConsoleMessages);

@@ -13,19 +13,12 @@ import { testTeardown } from '../teardown';
 import { waitUntil } from '../waitUntil';
 import { waitForStorage } from './localStore';
 
-const RECONNECT_DELAYS_MS = [5000, 15_000];
-
 /** A device that runs the real store and its background work, without screens. Not launched yet. */
 export function createSyncDevice(account, options) {
   const device = createDevice(account, options);
   let store = null;
   let stopServices = null;
   testTeardown.addCallback(() => stopServices?.());
-
-  function reportReconnect() {
-    device.network.setConnected(false);
-    device.network.setConnected(true);
-  }
 
   return Object.assign(device, {
     userId: account.id,
@@ -52,20 +45,10 @@ export function createSyncDevice(account, options) {
       await device.launch();
     },
 
-    /**
-     * Polls check as waitUntil does, and reports a reconnect if it stalls. The emulator can
-     * corrupt a stream that it writes to twice at once, and the SDK then backs off for 60 s.
-     */
-    async waitWithReconnects(check) {
-      const timeoutIds = RECONNECT_DELAYS_MS.map((delayMs) => setTimeout(reportReconnect, delayMs));
-      await waitUntil(check).finally(() => timeoutIds.forEach(clearTimeout));
-    },
-
-    waitForUploads: () => device.waitWithReconnects(() => device.select(selectQueue).length === 0),
+    waitForUploads: () => waitUntil(() => device.select(selectQueue).length === 0),
 
     /** Polls check(sessions). */
-    waitForSessions: (check) =>
-      device.waitWithReconnects(() => check(device.select(selectAllSessions))),
+    waitForSessions: (check) => waitUntil(() => check(device.select(selectAllSessions))),
   });
 }
 

@@ -1,0 +1,9 @@
+/** The only project whose callables and triggers the Functions emulator runs. */
+const FUNCTIONS_PROJECT_ID = 'demo-spotup';
+
+/** A project with the same security rules, which only the Jest worker workerId uses. */
+function getWorkerProjectId(workerId) {
+  return `${FUNCTIONS_PROJECT_ID}-worker-${workerId}`;
+}
+
+module.exports = { FUNCTIONS_PROJECT_ID, getWorkerProjectId };
