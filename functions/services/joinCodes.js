@@ -1,4 +1,4 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 
 import { Timestamp } from 'firebase-admin/firestore';
 
@@ -37,8 +37,12 @@ async function readTeamByCode({ firestore, transaction }, code) {
 /** Runs operation(scope, team) for the team that code belongs to, and rate-limits unknown codes. */
 export async function runCodeTransaction(context, code, operation) {
   const { firestore, userId, now } = context;
+  const callId = randomUUID();
   const { isFound, response } = await runCallerTransaction(context, async (scope) => {
     const failedLookups = await scope.transaction.get(getFailedLookupsReference(firestore, userId));
+    // The SDK runs a transaction again when its commit's outcome is unknown, even if it succeeded.
+    if (failedLookups.get('lastCallId') === callId) return { isFound: false };
+
     const failureTimes = (failedLookups.get('failureTimes') ?? []).filter(
       (time) => time.toMillis() > now - CODE_LOOKUP_WINDOW_MS,
     );
@@ -55,6 +59,7 @@ export async function runCodeTransaction(context, code, operation) {
     // Throwing inside the transaction would roll this write back.
     scope.transaction.set(failedLookups.ref, {
       failureTimes: [...failureTimes, Timestamp.fromMillis(now)],
+      lastCallId: callId,
     });
     return { isFound: false };
   });
