@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
@@ -128,4 +128,18 @@ export async function ensureEmulators() {
   await startEmulators();
   // Runs in the background. It fails only when the emulators stop first.
   warmUpCallables().catch(() => {});
+}
+
+/** A running emulator applies an edit of firestore.rules only to PROJECT_ID. */
+export async function loadSecurityRules(projectId) {
+  const content = readFileSync(
+    path.join(PROJECT_DIRECTORY, FIREBASE_CONFIG.firestore.rules),
+    'utf8',
+  );
+  const response = await fetch(
+    `http://${getEmulatorAddress('firestore')}/emulator/v1/projects/${projectId}:securityRules`,
+    { method: 'PUT', body: JSON.stringify({ rules: { files: [{ content }] } }) },
+  );
+  if (!response.ok)
+    throw new SetupError(`The emulator refused the rules: ${await response.text()}`);
 }

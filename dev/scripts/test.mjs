@@ -1,5 +1,6 @@
 // Usage: npm test [-- <Jest arguments>]. With arguments, only Jest runs.
-import { ensureEmulators } from './emulators.mjs';
+import { WORKER_PROJECT_IDS } from '../../__tests__/support/jest/projectIds.js';
+import { ensureEmulators, loadSecurityRules } from './emulators.mjs';
 import { runScript, startProcess } from './processes.mjs';
 
 const INDEX_USAGE_TEST = '__tests__/rules/indexUsage.test.js';
@@ -16,6 +17,8 @@ await runScript(async () => {
   const commands = jestArguments.length > 0 ? [['jest', ...jestArguments]] : FULL_SUITE_COMMANDS;
 
   await ensureEmulators();
+  for (const projectId of WORKER_PROJECT_IDS) await loadSecurityRules(projectId);
+
   for (const [command, ...commandArguments] of commands) {
     const exitCode = await startProcess(command, commandArguments, { stdio: 'inherit' }).exitCode;
     if (exitCode !== 0) return exitCode;

@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 /** The only project whose callables and triggers the Functions emulator runs. */
 const FUNCTIONS_PROJECT_ID = 'demo-spotup';
 
@@ -6,4 +8,8 @@ function getWorkerProjectId(workerId) {
   return `${FUNCTIONS_PROJECT_ID}-worker-${workerId}`;
 }
 
-module.exports = { FUNCTIONS_PROJECT_ID, getWorkerProjectId };
+const WORKER_PROJECT_IDS = Array.from({ length: availableParallelism() }, (_, index) =>
+  getWorkerProjectId(index + 1),
+);
+
+module.exports = { FUNCTIONS_PROJECT_ID, getWorkerProjectId, WORKER_PROJECT_IDS };
