@@ -26,6 +26,15 @@ service cloud.firestore {
       return get(/databases/$(database)/documents/memberships/$(membershipId)).data.status == 'active';
     }
 
+    function ownsSession(sessionId) {
+      return isUser(get(/databases/$(database)/documents/sessions/$(sessionId)).data.userId);
+    }
+
+    // False for a session that is deleted, earlier or in the same batch.
+    function ownsSessionAfterWrite(sessionId) {
+      return isUser(getAfter(/databases/$(database)/documents/sessions/$(sessionId)).data.userId);
+    }
+
     function sharesFreeSessionsWithCaller(userId) {
       return isSignedIn()
         && exists(/databases/$(database)/documents/users/$(userId)/coaches/$(request.auth.uid))
@@ -181,15 +190,16 @@ service cloud.firestore {
       allow delete: if isUser(resource.data.userId);
 
       match /shots/{shotId} {
-        function getSessionPath() {
-          return /databases/$(database)/documents/sessions/$(sessionId);
-        }
-
-        allow read, delete: if isUser(get(getSessionPath()).data.userId);
-        // getAfter denies a shot whose session is deleted, earlier or in the same batch.
-        allow create, update: if isUser(getAfter(getSessionPath()).data.userId)
+        allow read, delete: if ownsSession(sessionId);
+        allow create, update: if ownsSessionAfterWrite(sessionId)
           && isValidShot(request.resource.data);
       }
+    }
+
+    // The session trigger deletes it, after the shots of a deleted session.
+    match /sessionOwners/{sessionId} {
+      allow create, update: if ownsSessionAfterWrite(sessionId)
+        && request.resource.data == { 'userId': request.auth.uid };
     }
 
     // ---- Documents written by the server

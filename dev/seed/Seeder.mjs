@@ -10,7 +10,7 @@ import { getAssignmentReference, getUserReference } from '../../functions/servic
 import { auth, firestore as defaultFirestore } from './admin.mjs';
 import { createRandom } from './random.mjs';
 import { simulateSession } from './sessionSimulation.mjs';
-import { backdateEvents, writeSessions } from './sessionWrites.mjs';
+import { backdateEvents, waitForEvents, writeSessions } from './sessionWrites.mjs';
 import { TEAM_WORKOUTS } from './teamWorkouts.mjs';
 
 const DEFAULT_RANDOM_SEED = 23;
@@ -120,6 +120,7 @@ export class Seeder {
       simulateSession(this.random, { endedAt: Date.now(), ...plan }),
     );
     await writeSessions(this.firestore, simulations);
+    await waitForEvents(this.firestore, simulations);
 
     this.#simulations.push(...simulations);
     await Promise.all(

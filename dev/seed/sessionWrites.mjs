@@ -1,29 +1,52 @@
+import { getEventReference } from '../../functions/services/events.js';
 import {
   getEventsReference,
   getSessionOwnerReference,
   getSessionReference,
+  queryActiveMemberships,
 } from '../../functions/services/references.js';
 import { waitUntil } from '../scripts/processes.mjs';
 
 const TRIGGER_TIMEOUT_MS = 180_000;
 
-/** Stores the results of simulateSession, and waits until the session trigger has processed each. */
+/** Stores the results of simulateSession. */
 export async function writeSessions(firestore, simulations) {
   const batch = firestore.batch();
   for (const { id, session, entries } of simulations) {
     const reference = getSessionReference(firestore, id);
     batch.create(reference, session);
+    batch.create(getSessionOwnerReference(firestore, id), { userId: session.userId });
     entries.forEach((entry) => batch.create(reference.collection('shots').doc(), entry));
   }
   await batch.commit();
+}
 
-  // The trigger records a session's owner in the transaction that writes its progress and events.
-  const ownerReferences = simulations.map(({ id }) => getSessionOwnerReference(firestore, id));
-  await waitUntil(
-    async () => (await firestore.getAll(...ownerReferences)).every((owner) => owner.exists),
-    `the session trigger to process ${simulations.length} sessions`,
-    TRIGGER_TIMEOUT_MS,
-  );
+/** Resolves to the ids of the teams whose feed lists session. */
+async function findFeedTeamIds(firestore, { userId, teamId, shared }) {
+  if (teamId !== null) return [teamId];
+  if (!shared) return [];
+  const query = queryActiveMemberships(firestore, userId).where('role', '==', 'player');
+  return (await query.get()).docs.map((membership) => membership.get('teamId'));
+}
+
+/** Waits for each session's events, which the trigger writes together with its progress. */
+export async function waitForEvents(firestore, simulations) {
+  for (const { id, session } of simulations) {
+    const { userId, assignmentId, endedAt } = session;
+    const eventKey =
+      endedAt === null
+        ? { userId, type: 'started', subjectId: assignmentId }
+        : { userId, type: 'sessionSaved', subjectId: id };
+
+    for (const teamId of await findFeedTeamIds(firestore, session)) {
+      const reference = getEventReference(firestore, { ...eventKey, teamId });
+      await waitUntil(
+        async () => (await reference.get()).exists,
+        `the session trigger to write ${reference.path}`,
+        TRIGGER_TIMEOUT_MS,
+      );
+    }
+  }
 }
 
 function findEventTime({ type, userId, payload }, simulations) {

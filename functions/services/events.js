@@ -10,7 +10,7 @@ import { getEventsReference } from './references.js';
 const EVENT_TYPES = ['joined', 'started', 'completed', 'sessionSaved'];
 
 /** An event occurs once per type, user and subjectId (a team, assignment or session id). */
-function getEventReference(firestore, { teamId, userId, type, subjectId }) {
+export function getEventReference(firestore, { teamId, userId, type, subjectId }) {
   return getEventsReference(firestore, teamId).doc(`${type}_${subjectId}_${userId}`);
 }
 

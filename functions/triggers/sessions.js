@@ -97,7 +97,7 @@ async function reconcileAssignedSession(scope, link, session) {
   return sessions;
 }
 
-async function reconcileSession(scope, link, isNew) {
+async function reconcileSession(scope, link) {
   const { firestore, transaction } = scope;
   const { sessionId, userId } = link;
   const snapshot = await transaction.get(getSessionReference(firestore, sessionId));
@@ -110,11 +110,6 @@ async function reconcileSession(scope, link, isNew) {
   let countedSessions = null;
   if (link.teamId === null) await reconcileFreeSession(scope, link, session);
   else countedSessions = await reconcileAssignedSession(scope, link, session);
-
-  // Shots name no owner. This reserves sessionId until a deleted session's shots are gone.
-  if (sessionExists && isNew) {
-    transaction.set(getSessionOwnerReference(firestore, sessionId), { userId });
-  }
   return { sessionExists, countedSessions };
 }
 
@@ -131,7 +126,7 @@ export async function handleSessionWrite({ firestore, now }, change) {
   const { userId, teamId, assignmentId } = after ?? before;
   const link = { sessionId, userId, teamId, assignmentId };
   const { sessionExists, countedSessions } = await firestore.runTransaction((transaction) =>
-    reconcileSession({ firestore, transaction, now }, link, !before),
+    reconcileSession({ firestore, transaction, now }, link),
   );
 
   if (!sessionExists) {

@@ -50,8 +50,10 @@ export function writeSession({ firestore, userId }, session) {
 }
 
 /** Writes entries in one batch. A shot's id is its entry's index, so a repeat adds nothing. */
-export function writeShots({ firestore }, sessionId, entries) {
+export function writeShots({ firestore, userId }, sessionId, entries) {
   const batch = writeBatch(firestore);
+  // Shots name no owner. This reserves sessionId until a deleted session's shots are gone.
+  batch.set(doc(firestore, 'sessionOwners', sessionId), { userId });
   for (const { index, zoneId, drillId, attempts, makes, mode, loggedAt } of entries) {
     const shotId = String(index).padStart(SHOT_ID_LENGTH, '0');
     batch.set(doc(firestore, 'sessions', sessionId, 'shots', shotId), {

@@ -5,7 +5,7 @@ import {
   readDocument,
   repeatWithInterruptions,
 } from '../support/database';
-import { deliverChange, uploadSession, writeSession } from '../support/sessions';
+import { deliverChange, uploadSession, writeSession, writeShots } from '../support/sessions';
 import {
   callHandler,
   createAssignedPlayer,
@@ -64,8 +64,7 @@ describe('deleteAccount', () => {
       shareFreeSessions: true,
     });
     await uploadSession(userId);
-    await uploadSession(userId, { id: `session-of-${userId}`, assignment });
-    await firestore.doc(`sessions/session-of-${userId}/shots/first`).set({ zoneId: 9 });
+    await writeShots(await uploadSession(userId, { id: `session-of-${userId}`, assignment }), 1);
     await firestore.doc(`users/${userId}/deletedSessions/old`).set({ deletedAt: new Date() });
     await expectRefusal(joinTeam(userId, { joinCode: 'WRONG' }), 'not-found');
 

@@ -103,7 +103,6 @@ describe.each([
     expect((await findPathsContaining(playerId)).sort()).toEqual([
       `membershipLocks/${playerId}`,
       `memberships/${team.id}_${playerId}`,
-      `sessionOwners/${sessionId}`,
       `sessions/${sessionId}`,
       `users/${playerId}`,
     ]);

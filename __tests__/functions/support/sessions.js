@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { handleSessionWrite } from '../../../functions/triggers/sessions';
-import { firestore } from './database';
+import { firestore, writeDocuments } from './database';
 import { DRILL } from './teams';
 
 export function deliverChange(change) {
@@ -43,6 +43,15 @@ export async function uploadSession(userId, fields) {
   const change = await writeSession(userId, fields);
   await deliverChange(change);
   return change;
+}
+
+/** Writes shotCount shots and the id reservation for the session that change wrote. */
+export async function writeShots({ sessionId, after }, shotCount) {
+  await firestore.doc(`sessionOwners/${sessionId}`).set({ userId: after.userId });
+  await writeDocuments(shotCount, (index) => [
+    `sessions/${sessionId}/shots/${index}`,
+    { zoneId: 9 },
+  ]);
 }
 
 /** Deletes the session that change wrote, and runs the trigger. */

@@ -143,10 +143,11 @@ export const ACCESS_TABLE = [
   },
   {
     name: 'a session id reservation',
-    path: 'sessionOwners/free',
+    path: 'sessionOwners/reserved',
     fields: { userId: 'owner' },
+    relatedDocuments: { 'sessions/reserved': createSession() },
     queries: [[BY_OWNER]],
-    allowed: {},
+    allowed: { create: ['owner'], update: ['owner'] },
   },
   {
     name: 'a deletion marker',
