@@ -50,5 +50,5 @@ test('Acceptance check 9, Partial progress: 10 of 20 is in progress, and 10 more
   expect(
     await coachPhone.findByLabelText(/^Maya Chen, Completed, .*11 of 20, 55\.0%$/),
   ).toBeOnTheScreen();
-  expect(playerPhone.getByText("You're all caught up")).toBeOnTheScreen();
+  expect(await playerPhone.findByText("You're all caught up")).toBeOnTheScreen();
 });

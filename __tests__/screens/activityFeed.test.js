@@ -58,7 +58,7 @@ test('catches up after the listener drops without a network change', async () =>
   await phone.setFirestoreReachable(true);
   await phone.findByText('Lena Kim joined the team');
 
-  expect(phone.queryByText(BANNER_TEXT)).not.toBeOnTheScreen();
+  await waitUntil(() => expect(phone.queryByText(BANNER_TEXT)).not.toBeOnTheScreen());
 });
 
 test('keeps only the latest 50 events', async () => {

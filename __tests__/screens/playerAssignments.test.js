@@ -7,6 +7,7 @@ import {
   createTeamWithPlayer,
   joinTeam,
   recordProgress,
+  waitForProgress,
 } from '../support/fixtures';
 import { createPhone, launchPhone } from '../support/phone';
 import { finishAndReturnHome, logSet } from '../support/steps/liveSession';
@@ -56,7 +57,7 @@ test('lists overdue, pending, long overdue and completed assignments under their
 
   await phone.press('All assignments');
 
-  await phone.findByLabelText('Start Workout C');
+  for (const letter of ['A', 'B', 'C']) await phone.findByLabelText(`Start Workout ${letter}`);
   await phone.findByLabelText(/^Workout D, completed, .*45\.0%$/);
   const texts = phone.getAllByText(/^(Workout .|Overdue.*|Pending|Completed)$/);
   const outline = texts.filter(
@@ -119,6 +120,7 @@ test('the shots are saved when the assignment is deleted in mid-session', async 
   const phone = await launchPhone(player);
   await phone.press(/^Start Corner work/);
   await logSet(phone, 9, { attempts: 10, makes: 4 });
+  await waitForProgress(player, assignment, { state: 'inProgress' });
 
   await team.coach.callFunction('deleteAssignment', { assignmentId: assignment.id });
   await logSet(phone, 13, { attempts: 5, makes: 3 });

@@ -139,6 +139,11 @@ export async function createStoredSession(
   return readDocument(`sessions/${id}`);
 }
 
+export function waitForProgress(player, assignment, expectedFields) {
+  const path = `progress/${assignment.id}_${player.id}`;
+  return waitUntil(async () => expect(await readDocument(path)).toMatchObject(expectedFields));
+}
+
 /** Stores a session on assignment's first drill, and resolves when the trigger has counted it. */
 export async function recordProgress(
   player,
@@ -147,8 +152,5 @@ export async function recordProgress(
 ) {
   const zoneTotals = { 9: { attempts, makes } };
   const session = await createStoredSession(player, { assignment, zoneTotals, ...fields });
-  await waitUntil(async () => {
-    const progress = await readDocument(`progress/${assignment.id}_${player.id}`);
-    return progress.sessionId === session.id;
-  });
+  await waitForProgress(player, assignment, { sessionId: session.id });
 }

@@ -11,6 +11,7 @@ import {
 } from '../../../store/assignments/playerSubscriptions';
 import { updateDocument } from '../../support/admin';
 import { getRelativeDate } from '../../support/dates';
+import { createDevice } from '../../support/device';
 import { createAssignment, createTeamWithPlayer, recordProgress } from '../../support/fixtures';
 import { testTeardown } from '../../support/teardown';
 
@@ -38,8 +39,9 @@ beforeAll(async () => {
   );
 });
 
-function readFirstData(account, subscription) {
-  const context = { firestore: account.firebase.firestore, userId: account.id };
+async function readFirstData(account, subscription) {
+  const { firebase } = await createDevice(account).start();
+  const context = { firestore: firebase.firestore, userId: account.id };
   return new Promise((resolve, reject) => {
     const observer = { onData: resolve, onError: reject, onStale() {} };
     testTeardown.addCallback(subscription.subscribe(context, observer));

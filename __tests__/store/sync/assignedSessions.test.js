@@ -4,12 +4,17 @@ import { selectWorkoutDrillTotals } from '../../../store/liveSession/liveSession
 import { logSet, undoLastEntry } from '../../../store/liveSession/loggingThunks';
 import { deleteSession } from '../../../store/sessions/sessionThunks';
 import { readDocument } from '../../support/admin';
-import { createAccount, createAssignment, createPlayer, createTeam } from '../../support/fixtures';
+import {
+  createAccount,
+  createAssignment,
+  createPlayer,
+  createTeam,
+  waitForProgress,
+} from '../../support/fixtures';
 import { waitForStorage } from '../../support/sync/localStore';
 import { readServerTotals } from '../../support/sync/serverSessions';
 import { startAssignment } from '../../support/sync/sessionActions';
 import { launchSyncDevice } from '../../support/sync/syncDevice';
-import { waitUntil } from '../../support/waitUntil';
 
 let team;
 let player;
@@ -26,8 +31,7 @@ function createDrillTotals(attempts) {
 }
 
 function expectProgress(expected) {
-  const path = `progress/${assignment.id}_${player.id}`;
-  return waitUntil(async () => expect(await readDocument(path)).toMatchObject(expected));
+  return waitForProgress(player, assignment, expected);
 }
 
 beforeAll(async () => {
@@ -124,7 +128,8 @@ test('deleting the completing session reverts completion', async () => {
 
 test('the shots are saved when the assignment is deleted in mid-session', async () => {
   logAttempts(10);
-  await device.waitForUploads();
+  await expectProgress({ state: 'inProgress' });
+
   await team.coach.callFunction('deleteAssignment', { assignmentId: assignment.id });
 
   logAttempts(5);

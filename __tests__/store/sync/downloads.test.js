@@ -76,11 +76,9 @@ test('a reconnect downloads what changed', async () => {
 test('a change arrives while the app stays open', async () => {
   const device = await launchSyncDevice(account);
 
-  // The emulator can drop one update, so each poll writes the session again.
-  await waitUntil(async () => {
-    await createStoredSession(account, { id: `session-${account.id}` });
-    expect(device.select(selectAllSessions)).toHaveLength(1);
-  });
+  await createStoredSession(account);
+
+  await expectSessionCount(device, 1);
 });
 
 test('a return to the foreground downloads what the listener missed', async () => {

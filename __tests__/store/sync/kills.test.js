@@ -131,7 +131,10 @@ describe('an upload that stops between two batches of shots', () => {
   });
 
   test('leaves the session local', async () => {
-    expect((await readServerTotals(account))[sessionId].shots.attempts).toBe(50);
+    await waitUntil(async () =>
+      expect((await readServerTotals(account))[sessionId].shots.attempts).toBe(50),
+    );
+
     expect(device.select(selectAllSessions)).toMatchObject([{ syncState: 'local' }]);
   });
 
