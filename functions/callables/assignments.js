@@ -35,6 +35,17 @@ async function resolveAssigneeIds({ firestore }, teamId, requestedIds) {
   return requestedIds;
 }
 
+/** Describes the stored assignment in a request's fields, so that a caller can compare the two. */
+function createAssignmentResponse({ id, workout, assigneeIds, includesAllPlayers, dueDate }) {
+  return {
+    assignmentId: id,
+    name: workout.name,
+    drills: workout.drills,
+    assigneeIds: includesAllPlayers ? null : assigneeIds,
+    dueDate,
+  };
+}
+
 export async function createAssignment(context, request) {
   const { teamId, name, drills, assigneeIds, dueDate, requestId } = parseRequest(
     createAssignmentRequestSchema,
@@ -46,14 +57,16 @@ export async function createAssignment(context, request) {
   // Devices store each workout once by id, so an id must always mean the same name and drills.
   const workoutId = deriveId('workout', teamId, name, drills);
 
-  await runCallerTransaction(context, async (scope) => {
+  return runCallerTransaction(context, async (scope) => {
     const { transaction } = scope;
     assertTeamExists(await findCoachedTeam(scope, teamId), teamId);
     const [storedAssignment, storedWorkout] = await transaction.getAll(
       getAssignmentReference(firestore, assignmentId),
       getWorkoutReference(firestore, workoutId),
     );
-    if (storedAssignment.exists) return;
+    if (storedAssignment.exists) {
+      return createAssignmentResponse({ id: assignmentId, ...storedAssignment.data() });
+    }
 
     const fields = {
       teamId,
@@ -74,8 +87,8 @@ export async function createAssignment(context, request) {
     for (const assigneeId of assignment.assigneeIds) {
       writeProgress(scope, { assignment, userId: assigneeId, sessions: [] });
     }
+    return createAssignmentResponse(assignment);
   });
-  return { assignmentId };
 }
 
 /** Deletes one page of events, and the assignment with the last page. Returns whether a page remains. */

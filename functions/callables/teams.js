@@ -19,7 +19,7 @@ export async function createTeam(context, request) {
     const existingTeam = await findCoachedTeam(scope, teamId);
     if (existingTeam) {
       assertTeamExists(existingTeam, teamId);
-      return { teamId, joinCode: existingTeam.joinCode };
+      return { teamId, joinCode: existingTeam.joinCode, name: existingTeam.name };
     }
 
     const profile = await readCallerProfile(scope);
@@ -33,7 +33,7 @@ export async function createTeam(context, request) {
       createdAt: Timestamp.fromMillis(now),
     });
     writeMembership(scope, { team: { id: teamId, name }, role: 'coach', profile });
-    return { teamId, joinCode };
+    return { teamId, joinCode, name };
   });
 }
 

@@ -1,8 +1,10 @@
 import { findPathsContaining, readDocument, readProgress } from '../support/database';
 import { uploadSession } from '../support/sessions';
 import {
+  callHandler,
   createAssignedPlayer,
   createAssignment,
+  createAssignmentRequest,
   createPlayer,
   createTeam,
   createUser,
@@ -30,6 +32,10 @@ describe('createAssignment', () => {
     playerId = await createPlayer(team);
     teammateId = await createPlayer(team);
   });
+
+  function requestAssignment(fields) {
+    return callHandler(team.coachId, 'createAssignment', createAssignmentRequest(team, fields));
+  }
 
   test('assigns every active player, and not the coach, when assigneeIds is null', async () => {
     const assignment = await createAssignment(team);
@@ -79,6 +85,38 @@ describe('createAssignment', () => {
     const first = await createAssignment(team, { requestId: 'repeated' });
 
     expect(await createAssignment(team, { requestId: 'repeated' })).toEqual(first);
+  });
+
+  test('responds with the stored fields', async () => {
+    const fields = {
+      name: 'Corners',
+      drills: [DRILL],
+      assigneeIds: [playerId],
+      dueDate: '2027-01-08',
+    };
+
+    expect(await requestAssignment(fields)).toEqual({
+      assignmentId: expect.any(String),
+      ...fields,
+    });
+  });
+
+  test('responds with null assigneeIds for all players', async () => {
+    expect(await requestAssignment({ assigneeIds: null })).toMatchObject({ assigneeIds: null });
+  });
+
+  test('returns the first response for a repeated requestId with other fields', async () => {
+    const first = await requestAssignment({ requestId: 'edited' });
+
+    const second = await requestAssignment({
+      requestId: 'edited',
+      name: 'Edited',
+      drills: createDrills(2),
+      assigneeIds: [playerId],
+      dueDate: '2027-01-08',
+    });
+
+    expect(second).toEqual(first);
   });
 
   test('does not reset progress for a repeated requestId', async () => {

@@ -58,6 +58,21 @@ describe('createTeam', () => {
     expect(second).toEqual(first);
   });
 
+  test('returns the stored name', async () => {
+    const { name } = await callHandler(await createUser(), 'createTeam', REQUEST);
+
+    expect(name).toBe('Águilas 🏀');
+  });
+
+  test('returns the first response for a repeated requestId with another name', async () => {
+    const coachId = await createUser();
+    const first = await callHandler(coachId, 'createTeam', REQUEST);
+
+    const second = await callHandler(coachId, 'createTeam', { ...REQUEST, name: 'Hawks' });
+
+    expect(second).toEqual(first);
+  });
+
   test('gives another user with the same requestId a different team and code', async () => {
     const first = await callHandler(await createUser(), 'createTeam', REQUEST);
 
