@@ -1,6 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACING } from '../../constants/theme';
@@ -30,7 +30,7 @@ function describeZones(zoneIds) {
 
 /** Edits a copy of drill. The text fields come before the court, so that the keyboard never covers them. */
 export function DrillEditorSheet({ title, drill, onSave, onDismiss }) {
-  const { control, formState, getValues, handleSubmit, setValue } = useForm({
+  const { control, formState, getValues, handleSubmit, setValue, trigger } = useForm({
     defaultValues: createDrillFormValues(drill),
     resolver: standardSchemaResolver(drillFormSchema),
     // Focus would open the keyboard over the court, where picking a zone also fills in the name.
@@ -39,7 +39,13 @@ export function DrillEditorSheet({ title, drill, onSave, onDismiss }) {
   const { isDirty, isSubmitted } = formState;
   const zones = useController({ control, name: 'zoneIds' });
   const zoneIds = zones.field.value;
+  const repTarget = useWatch({ control, name: 'repTarget' });
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  // The form revalidates only the changed field, but makeTarget's error depends on repTarget.
+  useEffect(() => {
+    if (isSubmitted) trigger('makeTarget');
+  }, [isSubmitted, repTarget, trigger]);
 
   function changeZones(nextZoneIds) {
     Keyboard.dismiss();

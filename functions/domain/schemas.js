@@ -28,11 +28,14 @@ function normalizeName(text) {
 
 /** minLength and maxLength count code points, after normalization. */
 function createNameSchema(label, minLength, maxLength) {
+  // A separate check for a blank name would need `abort`, which also skips the refinements of an
+  // enclosing object, even those with `when`.
+  const getMinLengthMessage = ({ input }) =>
+    input === '' ? `Enter a ${label}` : `Use at least ${minLength} characters`;
   return z
     .string()
     .overwrite(normalizeName)
-    .min(1, { error: `Enter a ${label}`, abort: true })
-    .min(minLength, `Use at least ${minLength} characters`)
+    .min(minLength, { error: getMinLengthMessage })
     .max(maxLength, `Use at most ${maxLength} characters`);
 }
 

@@ -87,6 +87,8 @@ test.each([
   [0, 0, ['Attempts must be from 1 to 100']],
   [0, 101, ['Attempts must be from 1 to 100']],
   [12, 10, ["Makes can't be more than attempts"]],
+  [102, 101, ['Attempts must be from 1 to 100', "Makes can't be more than attempts"]],
+  [5, NaN, ['Attempts must be from 1 to 100']],
   [-1, 10, ["Makes can't be less than 0"]],
   [1.5, 10, ['Enter makes as a whole number']],
 ])('a set of %d/%d has the errors %j', (makes, attempts, expected) => {
@@ -101,6 +103,11 @@ test.each([
   [{ makeTarget: 0 }, ['Makes must be at least 1']],
   [{ makeTarget: 21 }, ["Makes can't be more than shots"]],
   [{ zoneIds: [] }, ['Pick at least one zone']],
+  [{ repTarget: null, makeTarget: 5 }, ['Shots must be from 1 to 500']],
+  [
+    { name: '', zoneIds: [], makeTarget: 21 },
+    ['Enter a drill name', 'Pick at least one zone', "Makes can't be more than shots"],
+  ],
 ])('a drill with %j has the errors %j', (fields, expected) => {
   expect(getErrorMessages(drillSchema, { ...DRILL, ...fields })).toEqual(expected);
 });
