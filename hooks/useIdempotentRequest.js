@@ -1,23 +1,36 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { useDependencies } from '../contexts/DependenciesContext';
 import { sendRequest } from '../store/requestThunks';
 
 /**
- * Returns a function that calls the Cloud Function functionName with a request and its requestId.
- * An unchanged request keeps its requestId, so a retry after a lost response creates nothing new.
- * A changed one gets a new requestId, because the server answers a known one with its first result.
+ * Creates documents, one at a time, with the Cloud Function functionName. Requests share a
+ * requestId until one succeeds, so the server stores only one of them, even if their fields differ.
+ *
+ * createDocument(request) resolves to the stored version, which can be that of a failed request.
+ * isOutcomeUnknown is true from a failure without a response until the next success.
  */
 export function useIdempotentRequest(functionName) {
   const dispatch = useDispatch();
   const { createId } = useDependencies();
-  const requestIdsRef = useRef(new Map());
+  const requestIdRef = useRef(null);
+  const [isOutcomeUnknown, setIsOutcomeUnknown] = useState(false);
 
-  return function sendIdempotentRequest(request) {
-    const requestIds = requestIdsRef.current;
-    const key = JSON.stringify(request);
-    if (!requestIds.has(key)) requestIds.set(key, createId());
-    return dispatch(sendRequest(functionName, { ...request, requestId: requestIds.get(key) }));
-  };
+  async function createDocument(request) {
+    requestIdRef.current ??= createId();
+    const requestId = requestIdRef.current;
+    try {
+      const response = await dispatch(sendRequest(functionName, { ...request, requestId }));
+      requestIdRef.current = null;
+      setIsOutcomeUnknown(false);
+      return { ...request, ...response };
+    } catch (error) {
+      const isRefusal = Boolean(error.details?.reason);
+      if (!isRefusal) setIsOutcomeUnknown(true);
+      throw error;
+    }
+  }
+
+  return { createDocument, isOutcomeUnknown };
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FactList } from '../components/common/FactList';
@@ -9,7 +10,9 @@ import { NavigationBar } from '../components/layout/NavigationBar';
 import { Screen } from '../components/layout/Screen';
 import { ScreenTitle } from '../components/layout/ScreenTitle';
 import { SectionLabel } from '../components/layout/SectionHeader';
+import { EarlierNameResult } from '../components/teams/EarlierNameResult';
 import { COLORS, SPACING } from '../constants/theme';
+import { useToast } from '../contexts/ToastContext';
 import {
   MAX_TEAM_NAME_LENGTH,
   MAX_TEAM_PLAYERS,
@@ -41,26 +44,50 @@ const NEXT_STEPS = [
   },
 ];
 
-export function CreateTeamScreen({ navigation }) {
-  const form = useCreateTeamForm(handleCreated);
-  const guard = useDiscardGuard(form.isDirty && !form.isPending);
+function getDiscardMessage({ isOutcomeUnknown }) {
+  return isOutcomeUnknown
+    ? 'The team may already have been created. Check Teams before you create it again.'
+    : "The team hasn't been created yet, so its name won't be kept.";
+}
 
-  function handleCreated(teamId) {
+export function CreateTeamScreen({ navigation }) {
+  const showToast = useToast();
+  const [earlierNameResult, setEarlierNameResult] = useState(null);
+  const form = useCreateTeamForm(handleCreated);
+  const guard = useDiscardGuard(form.isDirty && !form.isPending && !earlierNameResult);
+
+  function openTeam(teamId) {
     guard.disableGuard();
-    if (navigation.isFocused()) openInTeamsTab(navigation, ROUTES.teamDashboard, { teamId });
+    openInTeamsTab(navigation, ROUTES.teamDashboard, { teamId });
+  }
+
+  // The coach can close the form while a slow request is pending.
+  function handleCreated(result) {
+    const isOpen = navigation.isFocused();
+    if (result.storedName === result.submittedName) {
+      if (isOpen) openTeam(result.teamId);
+    } else if (isOpen) {
+      setEarlierNameResult(result);
+    } else {
+      showToast(`Your team was already created as “${result.storedName}”`, 'error');
+    }
+  }
+
+  const header = <NavigationBar onClose={navigation.goBack} />;
+  if (earlierNameResult) {
+    const { teamId, ...names } = earlierNameResult;
+    return <EarlierNameResult header={header} {...names} onOpen={() => openTeam(teamId)} />;
   }
 
   return (
-    <Screen
-      header={<NavigationBar onClose={navigation.goBack} />}
-      footer={<FormFooter label="Create team" form={form} />}
-    >
+    <Screen header={header} footer={<FormFooter label="Create team" form={form} />}>
       <ScreenTitle title="Create Team" subtitle="You'll be its coach." />
       <TextField
         control={form.control}
         name="name"
         label="Team name"
         hint={`${MIN_TEAM_NAME_LENGTH}–${MAX_TEAM_NAME_LENGTH} characters. It can't be changed later.`}
+        editable={!form.isPending}
         autoFocus
         autoCapitalize="words"
         autoCorrect={false}
@@ -79,7 +106,7 @@ export function CreateTeamScreen({ navigation }) {
       {guard.dialogProps && (
         <DiscardChangesDialog
           title="Discard team?"
-          message="The team hasn't been created yet, so its name won't be kept."
+          message={getDiscardMessage(form)}
           {...guard.dialogProps}
         />
       )}

@@ -8,9 +8,12 @@ import { useOnlineAction } from '../useOnlineAction';
 
 const teamFormSchema = createTeamRequestSchema.pick({ name: true });
 
-/** The form for a new team. validName is undefined while the name is invalid. onCreated receives teamId. */
+/**
+ * The form for a new team. validName is undefined while the name is invalid. onCreated receives
+ * `{ teamId, storedName, submittedName }`. The names differ if an earlier request created the team.
+ */
 export function useCreateTeamForm(onCreated) {
-  const createTeam = useIdempotentRequest('createTeam');
+  const { createDocument, isOutcomeUnknown } = useIdempotentRequest('createTeam');
   const { control, formState, handleSubmit } = useForm({
     resolver: standardSchemaResolver(teamFormSchema),
     defaultValues: { name: '' },
@@ -18,8 +21,8 @@ export function useCreateTeamForm(onCreated) {
   const typedName = useWatch({ control, name: 'name' });
 
   const { run, isPending, errorMessage } = useOnlineAction(async ({ name }) => {
-    const { teamId } = await createTeam({ name });
-    onCreated(teamId);
+    const team = await createDocument({ name });
+    onCreated({ teamId: team.teamId, storedName: team.name, submittedName: name });
   });
 
   return {
@@ -27,6 +30,7 @@ export function useCreateTeamForm(onCreated) {
     validName: teamNameSchema.safeParse(typedName).data,
     isDirty: formState.isDirty,
     isPending,
+    isOutcomeUnknown,
     errorMessage,
     submit: handleSubmit(run),
   };

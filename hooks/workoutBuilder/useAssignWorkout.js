@@ -1,34 +1,34 @@
 import { useState } from 'react';
 
+import { createSaveResult, findNextRequest } from '../../utils/workoutBuilder/saveProgress';
 import { createAssignmentRequests } from '../../utils/workoutBuilder/workoutForm';
 import { useIdempotentRequest } from '../useIdempotentRequest';
 import { useOnlineAction } from '../useOnlineAction';
 
 /**
  * Returns an async action that creates one assignment for each due date of the parsed workout form,
- * then passes their ids to onAssigned. After a partial failure, assignedDates lists the due dates
- * that succeeded, and the next run skips them.
+ * then passes the result of createSaveResult to onSaved. run(formValues, existingAssignments) skips
+ * the due dates of existingAssignments, which default to those that earlier runs created.
  */
-export function useAssignWorkout(teamId, onAssigned) {
-  const sendAssignmentRequest = useIdempotentRequest('createAssignment');
-  const [assignmentIdsByDate, setAssignmentIdsByDate] = useState(() => new Map());
+export function useAssignWorkout(teamId, onSaved) {
+  const { createDocument, isOutcomeUnknown } = useIdempotentRequest('createAssignment');
+  const [savedAssignments, setSavedAssignments] = useState([]);
 
-  async function createAssignment(request) {
-    const { assignmentId } = await sendAssignmentRequest(request);
-    setAssignmentIdsByDate((ids) => new Map(ids).set(request.dueDate, assignmentId));
-    return assignmentId;
-  }
+  const action = useOnlineAction(async (formValues, existingAssignments = savedAssignments) => {
+    const requests = createAssignmentRequests(teamId, formValues);
+    let assignments = existingAssignments;
+    setSavedAssignments(assignments);
 
-  const action = useOnlineAction(async (formValues) => {
-    const assignmentIds = [];
     // Sequential, since every request's transaction locks the same workout document.
-    for (const request of createAssignmentRequests(teamId, formValues)) {
-      assignmentIds.push(
-        assignmentIdsByDate.get(request.dueDate) ?? (await createAssignment(request)),
-      );
+    let request = findNextRequest(requests, assignments);
+    while (request) {
+      assignments = [...assignments, await createDocument(request)];
+      setSavedAssignments(assignments);
+      request = findNextRequest(requests, assignments);
     }
-    onAssigned(assignmentIds);
+    onSaved(createSaveResult(requests, assignments));
   });
 
-  return { ...action, assignedDates: [...assignmentIdsByDate.keys()] };
+  const assignedDates = savedAssignments.map((assignment) => assignment.dueDate);
+  return { ...action, assignedDates, isOutcomeUnknown };
 }

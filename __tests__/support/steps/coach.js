@@ -1,3 +1,7 @@
+import { fireEvent } from '@testing-library/react-native';
+
+import { formatDate } from '../../../utils/dates';
+import { getRelativeDate } from '../dates';
 import { launchPhone } from '../phone';
 
 /** Call it on the coach's Home. */
@@ -20,6 +24,14 @@ export async function launchOnPlayerDetail(team, player) {
   return phone;
 }
 
+/** Resolves when the Workout Builder has loaded the roster. */
+export async function launchOnWorkoutBuilder(team) {
+  const phone = await launchOnDashboard(team);
+  await phone.press('New Workout');
+  await phone.findByText(/^All players \(\d+\)$/);
+  return phone;
+}
+
 /** Call it in the Workout Builder. The drill is "Corner threes": zones 9 and 13, 20 shots. */
 export async function addCornerDrill(phone) {
   await phone.press('Add drill');
@@ -27,4 +39,15 @@ export async function addCornerDrill(phone) {
   await phone.press(/^Right corner 3, not in/);
   await phone.press('Save drill');
   await phone.findByLabelText('Edit Corner threes, 20 shots');
+}
+
+/** Call it in the Workout Builder, with Repeat on. dates are YYYY-MM-DD strings. */
+export async function toggleRepeatDays(phone, dates) {
+  for (const date of dates) await phone.press(formatDate(date, getRelativeDate(0)));
+}
+
+/** Turns on the Workout Builder's Repeat, and selects dates. */
+export async function pickRepeatDays(phone, dates) {
+  fireEvent(await phone.findByLabelText('Repeat'), 'valueChange', true);
+  await toggleRepeatDays(phone, dates);
 }

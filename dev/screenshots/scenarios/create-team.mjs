@@ -1,3 +1,5 @@
+import { dropNextResponse } from '../steps/callables.mjs';
+
 export const scenarios = {
   async states(app, seeder) {
     await app.launch(await seeder.createUser());
@@ -27,5 +29,20 @@ export const scenarios = {
     await app.tap('Create team');
     await app.waitForText("You're offline");
     await app.capture('offline');
+  },
+
+  async lostResponse(app, seeder) {
+    await app.launch(await seeder.createUser());
+    await app.tap('Teams');
+    await app.tap('Create Team');
+    await app.fill('Team name', 'Northside Varsity');
+    await dropNextResponse(app, 'createTeam');
+    await app.tap('Create team');
+    await app.waitForText("Couldn't reach Spotup");
+
+    await app.fill('Team name', 'Westmoreland Mountaineers Women’s Alumni');
+    await app.tap('Create team');
+    await app.waitForText('Team already created');
+    await app.capture('earlier-name');
   },
 };

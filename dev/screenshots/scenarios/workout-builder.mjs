@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import { dropNextResponse } from '../steps/callables.mjs';
 import { openTeamFromHome, seedSmallTeam } from '../steps/coach.mjs';
 
 const LARGEST_WORKOUT = {
@@ -118,13 +119,43 @@ export const scenarios = {
     await app.tap('Form Shooting');
     await app.tap('Repeat');
     await tapDays(app, [1, 2, 4]);
-    app.page.on('response', (response) => {
+    function failLaterSaves(response) {
       const isFirstSave =
         response.request().method() === 'POST' && response.url().endsWith('/createAssignment');
       if (isFirstSave) app.failRequests('createAssignment');
-    });
+    }
+    app.page.on('response', failLaterSaves);
     await app.tap('Save and assign');
     await app.waitForText('of 3 days assigned');
     await app.capture('partly-saved', { scrollTo: 'end' });
+    app.page.off('response', failLaterSaves);
+    await app.restoreRequests();
+
+    await tapDays(app, [2, 4]);
+    await app.capture('unconfirmed-day-removed', { scrollTo: 'end' });
+    await tapDays(app, [2, 4]);
+    await app.fill('Workout name', 'Friday Form');
+    await app.tap('Save and assign');
+    await app.waitForText('Earlier version assigned');
+    await app.capture('earlier-version-days');
+  },
+
+  async lostResponse(app, seeder) {
+    const { coach, team } = await seedSmallTeam(seeder);
+    await app.launch(coach);
+    await openBuilder(app, team);
+    await app.tap('Use a built-in workout');
+    await app.tap('Form Shooting');
+    await dropNextResponse(app, 'createAssignment');
+    await app.tap('Save and assign');
+    await app.waitForText("Couldn't reach Spotup");
+    await app.tap('Close');
+    await app.capture('unconfirmed-discard-dialog');
+    await app.tap('Keep editing');
+
+    await app.fill('Workout name', 'Friday Form');
+    await app.tap('Save and assign');
+    await app.waitForText('Earlier version assigned');
+    await app.capture('earlier-version');
   },
 };
