@@ -1,3 +1,4 @@
+/** @cloud-functions */
 import { waitFor } from '@testing-library/react-native';
 
 import { readCollection } from '../support/admin';

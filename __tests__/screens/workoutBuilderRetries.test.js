@@ -1,3 +1,4 @@
+/** @cloud-functions */
 import { formatDueDate } from '../../utils/assignments/assignmentText';
 import { readCollection } from '../support/admin';
 import {
