@@ -5,6 +5,7 @@ import { hasAuthUser, readDocument, writeDocument } from '../support/admin';
 import { dropNextRequest, dropNextResponse } from '../support/callableFaults';
 import { createAccount, createPlayer, createStoredSession, createTeam } from '../support/fixtures';
 import { createPhone, launchPhone } from '../support/phone';
+import { waitForCompleteHistory } from '../support/steps/history';
 import { finishAndReturnHome, logShots } from '../support/steps/liveSession';
 import { listUserKeys } from '../support/sync/storedRecords';
 
@@ -45,19 +46,36 @@ describe('the sharing switch', () => {
 
     expect(phone.getByLabelText(SHARING_LABEL)).not.toBeChecked();
     await waitFor(() => expect(phone.getByLabelText(SHARING_LABEL)).toBeChecked());
+  });
+
+  test('is stored in the profile', async () => {
+    const phone = await openSettings();
+
+    setSwitch(phone, SHARING_LABEL, true);
+
+    await waitFor(() => expect(phone.getByLabelText(SHARING_LABEL)).toBeChecked());
     expect(await readDocument(`users/${account.id}`)).toMatchObject({ shareFreeSessions: true });
   });
 
-  test('stays off and says why until the connection returns', async () => {
-    const phone = await openSettings();
-    await phone.goOffline();
+  describe('turned on offline', () => {
+    let phone;
 
-    setSwitch(phone, SHARING_LABEL, true);
-    const message = await phone.findByText("You're offline");
-    await phone.goOnline();
+    beforeEach(async () => {
+      phone = await openSettings();
+      await phone.goOffline();
+      setSwitch(phone, SHARING_LABEL, true);
+      await phone.findByText("You're offline");
+    });
 
-    await waitFor(() => expect(message).not.toBeOnTheScreen());
-    expect(phone.getByLabelText(SHARING_LABEL)).not.toBeChecked();
+    test('stays off', () => {
+      expect(phone.getByLabelText(SHARING_LABEL)).not.toBeChecked();
+    });
+
+    test('loses its offline message when the connection returns', async () => {
+      await phone.goOnline();
+
+      await waitFor(() => expect(phone.queryByText("You're offline")).not.toBeOnTheScreen());
+    });
   });
 });
 
@@ -68,14 +86,13 @@ test('keeps haptics off after a relaunch', async () => {
   await phone.relaunch();
   await phone.openTab('Settings');
 
-  expect(await phone.findByLabelText('Haptics')).not.toBeChecked();
+  await waitFor(() => expect(phone.getByLabelText('Haptics')).not.toBeChecked());
 });
 
 test('exports the sessions through the share sheet', async () => {
   await createStoredSession(account);
   const phone = await launchPhone(account);
-  await phone.findByLabelText(/^Free session, /);
-  await waitFor(() => expect(phone.queryByText(/^Loading your/)).not.toBeOnTheScreen());
+  await waitForCompleteHistory(phone);
   await phone.openTab('Settings');
 
   await phone.press('Export sessions');
@@ -183,7 +200,16 @@ describe('account deletion', () => {
     expect(await phone.findByText(/team you coach goes too.*Eastside Hawks/)).toBeOnTheScreen();
   });
 
-  test('removes the account from the server and the phone', async () => {
+  test('removes the account from the server', async () => {
+    const phone = await openSettings();
+
+    await confirmDeletion(phone);
+
+    await phone.findByLabelText('Sign in');
+    expect(await hasAuthUser(account.id)).toBe(false);
+  });
+
+  test("removes the account's data from the phone", async () => {
     await createTeam(account);
     await createStoredSession(account);
     const phone = await openSettings();
@@ -191,7 +217,6 @@ describe('account deletion', () => {
     await confirmDeletion(phone);
 
     await expectSignedOutWithoutData(phone);
-    expect(await hasAuthUser(account.id)).toBe(false);
   });
 
   test('can be postponed when the request never reached the server', async () => {
