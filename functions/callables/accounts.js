@@ -11,6 +11,7 @@ import {
 } from '../services/references.js';
 import { deleteShots } from '../services/sessions.js';
 import { deleteTeamDocuments } from '../services/teams.js';
+import { deleteDocuments, setDocument } from '../services/writes.js';
 
 async function deleteMembership(firestore, membership) {
   const { teamId, userId, role } = membership.data();
@@ -25,7 +26,7 @@ async function deleteMembership(firestore, membership) {
       removePlayerPage({ firestore, transaction }, removal),
     ),
   );
-  await membership.ref.delete();
+  await deleteDocuments(firestore, [membership.ref]);
 }
 
 async function deleteAuthUser(auth, userId) {
@@ -41,7 +42,8 @@ async function deleteAuthUser(auth, userId) {
  * an hour. The Auth user goes last, so the user can repeat an interrupted call.
  */
 export async function deleteAccount({ firestore, auth, userId, now }) {
-  await getDeletedAccountReference(firestore, userId).set({ deletedAt: Timestamp.fromMillis(now) });
+  const marker = { deletedAt: Timestamp.fromMillis(now) };
+  await setDocument(firestore, getDeletedAccountReference(firestore, userId), marker);
 
   const memberships = await queryByUser(firestore, 'memberships', userId).get();
   for (const membership of memberships.docs) await deleteMembership(firestore, membership);
@@ -51,11 +53,10 @@ export async function deleteAccount({ firestore, auth, userId, now }) {
 
   const userReference = getUserReference(firestore, userId);
   await deleteMatchingDocuments(userReference.collection('deletedSessions'));
-  await firestore
-    .batch()
-    .delete(getFailedLookupsReference(firestore, userId))
-    .delete(getMembershipLockReference(firestore, userId))
-    .delete(userReference)
-    .commit();
+  await deleteDocuments(firestore, [
+    getFailedLookupsReference(firestore, userId),
+    getMembershipLockReference(firestore, userId),
+    userReference,
+  ]);
   await deleteAuthUser(auth, userId);
 }

@@ -1,3 +1,5 @@
+import { deleteDocuments } from './writes.js';
+
 /** Keeps each commit far below Firestore's request size limit. */
 export const PAGE_SIZE = 300;
 
@@ -22,10 +24,9 @@ export async function deleteMatchingDocuments(query, deleteChildren) {
     const page = await selectPage(query).get();
     if (page.empty) return false;
 
-    if (deleteChildren) await Promise.all(page.docs.map(({ ref }) => deleteChildren(ref)));
-    const batch = query.firestore.batch();
-    page.forEach(({ ref }) => batch.delete(ref));
-    await batch.commit();
+    const references = page.docs.map(({ ref }) => ref);
+    if (deleteChildren) await Promise.all(references.map(deleteChildren));
+    await deleteDocuments(query.firestore, references);
     return isFullPage(page);
   });
 }

@@ -11,6 +11,7 @@ import {
   queryByTeam,
 } from './references.js';
 import { createRefusal } from './refusals.js';
+import { deleteDocuments } from './writes.js';
 
 /** Returns the team, or null if it does not exist. Refuses a caller who is not its coach. */
 export async function findCoachedTeam({ firestore, transaction, userId }, teamId) {
@@ -63,9 +64,8 @@ export async function deleteTeamDocuments(firestore, { teamId, coachId }) {
   ];
   for (const query of queries) await deleteMatchingDocuments(query);
 
-  await firestore
-    .batch()
-    .delete(getMembershipReference(firestore, teamId, coachId))
-    .delete(getTeamReference(firestore, teamId))
-    .commit();
+  await deleteDocuments(firestore, [
+    getMembershipReference(firestore, teamId, coachId),
+    getTeamReference(firestore, teamId),
+  ]);
 }

@@ -22,6 +22,7 @@ import {
   parseSessions,
   queryTeamSessions,
 } from '../services/sessions.js';
+import { deleteDocuments } from '../services/writes.js';
 
 const assignmentLinkSchema = z.object({ teamId: idSchema, assignmentId: idSchema });
 
@@ -131,7 +132,7 @@ export async function handleSessionWrite({ firestore, now }, change) {
 
   if (!sessionExists) {
     await deleteShots(getSessionReference(firestore, sessionId));
-    await getSessionOwnerReference(firestore, sessionId).delete();
+    await deleteDocuments(firestore, [getSessionOwnerReference(firestore, sessionId)]);
   }
 
   // If another linked session changed meanwhile, this commit may have replaced a newer result.

@@ -5,6 +5,7 @@ import {
   getUserReference,
   queryActiveMemberships,
 } from '../services/references.js';
+import { deleteDocuments } from '../services/writes.js';
 
 /** Returns the ids of the teams that userId plays on and shares no free sessions with. */
 async function copyProfileToMemberships(scope, userId) {
@@ -35,11 +36,8 @@ async function deleteFreeSessionEvents(firestore, teamId, userId) {
     .get();
   // Firestore cannot query for a missing field.
   const freeEvents = events.docs.filter((event) => !event.get('payload.assignmentId'));
-  if (freeEvents.length === 0) return;
-
-  const batch = firestore.batch();
-  freeEvents.forEach((event) => batch.delete(event.ref));
-  await batch.commit();
+  const references = freeEvents.map((event) => event.ref);
+  if (references.length > 0) await deleteDocuments(firestore, references);
 }
 
 /** Applies userId's current profile to their teams. It is safe to repeat, in any order. */

@@ -1,10 +1,5 @@
-import {
-  auth,
-  findPathsContaining,
-  firestore,
-  readDocument,
-  repeatWithInterruptions,
-} from '../support/database';
+import { failCommitResponses, repeatWithInterruptions } from '../support/commitFaults';
+import { auth, findPathsContaining, firestore, readDocument } from '../support/database';
 import { deliverChange, uploadSession, writeSession, writeShots } from '../support/sessions';
 import {
   callHandler,
@@ -91,6 +86,16 @@ describe('deleteAccount', () => {
     const deleteAccount = () => callHandler(userId, 'deleteAccount');
 
     expect(await repeatWithInterruptions(deleteAccount)).toBeGreaterThan(3);
+
+    expect(await findPathsContaining(userId)).toEqual([`deletedAccounts/${userId}`]);
+  });
+
+  test('finishes in one call when each commit first reports a transient error', async () => {
+    const { coachId: userId } = await createTeam();
+    await uploadSession(userId);
+    failCommitResponses();
+
+    await callHandler(userId, 'deleteAccount');
 
     expect(await findPathsContaining(userId)).toEqual([`deletedAccounts/${userId}`]);
   });

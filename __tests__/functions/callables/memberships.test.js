@@ -1,10 +1,10 @@
 import { PAGE_SIZE } from '../../../functions/services/pagination';
+import { repeatWithInterruptions } from '../support/commitFaults';
 import {
   findPathsContaining,
   readDocument,
   readEvents,
   readMembership,
-  repeatWithInterruptions,
   writeDocuments,
 } from '../support/database';
 import { uploadSession } from '../support/sessions';

@@ -1,16 +1,11 @@
+// The SDK runs a transaction again when its commit's outcome is unknown, even if it succeeded.
 import { MAX_FAILED_CODE_LOOKUPS } from '../../../functions/domain/limits';
+import { setDocument } from '../../../functions/services/writes';
+import { failCommitResponses } from '../support/commitFaults';
 import { firestore, readDocument } from '../support/database';
 import { createTeam, createUser, expectRefusal, joinTeam, regenerateCode } from '../support/teams';
 
 const UNKNOWN_TEAM = { joinCode: 'WRONG' };
-
-/** The SDK runs a transaction again when its commit's outcome is unknown, even if it succeeded. */
-function repeatNextTransaction() {
-  jest.spyOn(firestore, 'runTransaction').mockImplementationOnce(async (...values) => {
-    await firestore.runTransaction(...values);
-    return firestore.runTransaction(...values);
-  });
-}
 
 let team;
 let userId;
@@ -18,7 +13,7 @@ let userId;
 beforeEach(async () => {
   team = await createTeam();
   userId = await createUser();
-  repeatNextTransaction();
+  failCommitResponses();
 });
 
 test('joinTeam does not refuse the membership that it created', async () => {
@@ -47,7 +42,7 @@ test('a wrong code counts once toward the rate limit', async () => {
 
 test('the last wrong code within the rate limit is not refused as rate-limited', async () => {
   const failureTimes = Array(MAX_FAILED_CODE_LOOKUPS - 1).fill(new Date());
-  await firestore.doc(`failedCodeLookups/${userId}`).set({ failureTimes });
+  await setDocument(firestore, firestore.doc(`failedCodeLookups/${userId}`), { failureTimes });
 
   await expectRefusal(joinTeam(userId, UNKNOWN_TEAM), 'not-found');
 });

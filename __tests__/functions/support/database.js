@@ -78,27 +78,3 @@ export async function writeDocuments(count, createEntry) {
   }
   await batch.commit();
 }
-
-/**
- * Calls operation with its first transaction or batch failing, then its second, and so on, until it
- * finishes. Resolves to the number of interrupted calls.
- */
-export async function repeatWithInterruptions(operation) {
-  const interruption = new Error('Injected interruption');
-  const createBatch = firestore.batch.bind(firestore);
-
-  for (let interruptionCount = 0; ; interruptionCount += 1) {
-    const batchSpy = jest.spyOn(firestore, 'batch').mockImplementation(() => {
-      if (batchSpy.mock.calls.length > interruptionCount) throw interruption;
-      return createBatch();
-    });
-    try {
-      await operation();
-      return interruptionCount;
-    } catch (error) {
-      if (error !== interruption) throw error;
-    } finally {
-      batchSpy.mockRestore();
-    }
-  }
-}
