@@ -48,7 +48,12 @@ export const entryRecordSchema = z.object({
   loggedAt: z.number(),
 });
 
-const queueItemShape = { sessionId: z.string(), sequence: z.number(), entryCount: z.int() };
+const queueItemShape = {
+  sessionId: z.string(),
+  sequence: z.number(),
+  entryCount: z.int(),
+  isRestored: z.boolean().optional(),
+};
 
 export const queueRecordSchema = z.discriminatedUnion('type', [
   z.object({ ...queueItemShape, type: z.literal('delete'), seenAttempts: z.int().optional() }),

@@ -1,6 +1,8 @@
 import {
   collection,
+  doc,
   documentId,
+  getDocFromServer,
   getDocsFromServer,
   limit,
   onSnapshot,
@@ -75,6 +77,17 @@ export async function fetchChanges(context, feedName, cursor) {
     endCursor: cursors.at(-1) ?? cursor,
     resumeCursor: findResumeCursor(cursors),
   };
+}
+
+/** Resolves to the session if its Finish has reached the server, or else null. Rejects when offline. */
+export async function fetchUploadedSession({ firestore }, sessionId) {
+  const reference = doc(firestore, 'sessions', sessionId);
+  const snapshot = await getDocFromServer(reference);
+  if (!snapshot.exists() || snapshot.get('endedAt') === null) return null;
+
+  // A checkpoint that another device kept has an endedAt too, but no shots.
+  const shots = await getDocsFromServer(query(collection(reference, 'shots'), limit(1)));
+  return shots.empty ? null : convertDocument(snapshot);
 }
 
 /** Passes the records that change after cursor to onRecords. Returns an unsubscribe function. */

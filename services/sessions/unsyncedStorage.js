@@ -37,6 +37,12 @@ function createLiveRecord({ id, selection }) {
   return [LIVE_KEY, { sessionId: id, selection }];
 }
 
+function createQueueRecord(item) {
+  const { type, sessionId, sequence, entryCount, session, seenAttempts, isRestored } = item;
+  const record = { type, sessionId, sequence, entryCount, session, seenAttempts, isRestored };
+  return [QUEUE_PREFIX + sessionId, record];
+}
+
 /**
  * Stores the work that only this device holds: the live session and the upload queue.
  * A session's draft and entries stay until the server confirms it, so it can be rebuilt from them.
@@ -44,6 +50,7 @@ function createLiveRecord({ id, selection }) {
 export function createUnsyncedStorage({ reader, writer }) {
   // Sessions that have been live since launch. The store holds them, so they need no recovery.
   const openedSessionIds = new Set();
+  const restoredSessionIds = new Set();
 
   async function readEntries(sessionId, entryCount = MAX_SESSION_ENTRIES) {
     const keys = getEntryKeys(sessionId, entryCount);
@@ -57,12 +64,17 @@ export function createUnsyncedStorage({ reader, writer }) {
     const replacement = backup ?? createFreeDraft(sessionId, entries[0]?.loggedAt ?? 0);
     const draft = await reader.readRecord(DRAFT_PREFIX + sessionId, draftRecordSchema, replacement);
     if (!draft) return null;
+
+    restoredSessionIds.add(sessionId);
     if (draft.workout) return { draft, entries };
     return { draft, entries: entries.map((entry) => ({ ...entry, drillId: null })) };
   }
 
   return {
     readEntries,
+
+    /** Returns whether sessionId was rebuilt from its stored draft and entries since launch. */
+    isSessionRestored: (sessionId) => restoredSessionIds.has(sessionId),
 
     saveDraft(liveSession) {
       openedSessionIds.add(liveSession.id);
@@ -98,10 +110,7 @@ export function createUnsyncedStorage({ reader, writer }) {
 
     closeLiveSession: () => writer.writeWithRetry([[LIVE_KEY, null]]),
 
-    saveQueueItem({ type, sessionId, sequence, entryCount, session, seenAttempts }) {
-      const record = { type, sessionId, sequence, entryCount, session, seenAttempts };
-      writer.writeWithRetry([[QUEUE_PREFIX + sessionId, record]]);
-    },
+    saveQueueItem: (item) => writer.writeWithRetry([createQueueRecord(item)]),
 
     /**
      * Takes a list of `{ sessionId, entryCount }`. Entries go last, so that an interruption never

@@ -72,7 +72,7 @@ export function startLiveSession({ workout = null, assignmentId = null, teamId =
 
 /** Adds liveSession to the history as a local session that ended at endedAt, and queues its upload. */
 export function saveFinishedSession(liveSession, endedAt) {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { unsyncedStorage }) => {
     dispatch(
       enqueueItem({
         type: 'finish',
@@ -80,6 +80,7 @@ export function saveFinishedSession(liveSession, endedAt) {
         session: summarizeSession(liveSession, { endedAt, shared: selectIsSharing(getState()) }),
         entryCount: getEntryCount(liveSession),
         entries: getEntries(liveSession),
+        isRestored: unsyncedStorage.isSessionRestored(liveSession.id),
       }),
     );
   };
@@ -105,7 +106,8 @@ export function discardLiveSession() {
     if (!session) return;
 
     const target = { sessionId: session.id, entryCount: getEntryCount(session) };
-    if (session.hasLogged) dispatch(enqueueItem({ type: 'delete', ...target }));
+    const isRestored = unsyncedStorage.isSessionRestored(session.id);
+    if (session.hasLogged) dispatch(enqueueItem({ type: 'delete', ...target, isRestored }));
     else unsyncedStorage.removeSessions([target]);
     dispatch(closeLiveSession());
   };

@@ -21,15 +21,16 @@ export function applyItemsToHistory(items) {
  * - 'keep': session is an unfinished session with its new endedAt.
  * - 'delete': with seenAttempts, it applies only if the server's session has that many attempts.
  *
- * entryCount is the number of entry keys that the session has on this device.
+ * entryCount is the number of entry keys that the session has on this device. isRestored says that
+ * the session was rebuilt from stored entries, so it can be a stale copy.
  */
-export function enqueueItem({ type, sessionId, session, entries, entryCount = 0, seenAttempts }) {
+export function enqueueItem({ entryCount = 0, ...fields }) {
   return (dispatch, getState, { clock, unsyncedStorage }) => {
     const lastSequence = selectQueue(getState()).at(-1)?.sequence ?? 0;
     const sequence = Math.max(lastSequence + 1, clock.now());
-    const item = { type, sessionId, sequence, session, entries, entryCount, seenAttempts };
+    const item = { ...fields, sequence, entryCount };
 
-    if (type !== 'checkpoint') {
+    if (item.type !== 'checkpoint') {
       unsyncedStorage.saveQueueItem(item);
       dispatch(applyItemsToHistory([item]));
     }

@@ -1,3 +1,4 @@
+import { fetchUploadedSession } from '../../services/sessions/sessionDownloads';
 import {
   deleteUnchangedSession,
   endOpenSession,
@@ -11,6 +12,7 @@ import { selectSessionById } from '../sessions/sessionSelectors';
 import { sessionsSaved } from '../sessions/sessionsSlice';
 import { cancelSessionDeletion, resolveDeletedItem } from './deletionConflicts';
 import { applyRemoteDeletions } from './remoteChanges';
+import { isStaleCopy, resolveStaleCopy } from './staleCopies';
 import { itemRejected, itemsRemoved, selectQueueItem } from './syncSlice';
 
 // The SDK's work on the JavaScript thread grows with the square of a batch's size.
@@ -67,6 +69,14 @@ export function uploadItem(item, signal) {
     await waitForWrites();
     const entries =
       item.entries ?? (await unsyncedStorage.readEntries(item.sessionId, item.entryCount));
+
+    const uploadedSession =
+      item.isRestored && (await fetchUploadedSession(context, item.sessionId));
+    if (uploadedSession && isStaleCopy(item, entries, uploadedSession)) {
+      if (isCurrent()) dispatch(resolveStaleCopy(item, entries, uploadedSession));
+      return;
+    }
+
     // Only deleteUnchangedSession resolves to a session.
     let newerSession = null;
     try {

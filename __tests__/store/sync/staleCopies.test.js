@@ -1,0 +1,108 @@
+import { discardLiveSession, finishLiveSession } from '../../../store/liveSession/lifecycleThunks';
+import { logSet, undoLastEntry } from '../../../store/liveSession/loggingThunks';
+import { getReplacementId } from '../../../store/sessions/replacementId';
+import { selectAllSessions } from '../../../store/sessions/sessionSelectors';
+import { keepUnfinishedSession } from '../../../store/sessions/sessionThunks';
+import { HOUR_MS } from '../../../utils/dates';
+import { readDocument } from '../../support/admin';
+import { createAccount } from '../../support/fixtures';
+import { waitForStorage } from '../../support/sync/localStore';
+import { expectServerSessions } from '../../support/sync/serverSessions';
+import {
+  createLocalAssignment,
+  logShots,
+  startAssignment,
+  startFreeSession,
+} from '../../support/sync/sessionActions';
+import { rejectWritesAndRemovals } from '../../support/sync/storageErrors';
+import { getStorageKey } from '../../support/sync/storedRecords';
+import { launchSyncDevice } from '../../support/sync/syncDevice';
+
+const TOTALS = { attempts: 3, makes: 2 };
+
+let account;
+let device;
+
+beforeEach(async () => {
+  account = await createAccount({ hasProfile: false });
+  device = await launchSyncDevice(account);
+});
+
+describe('a session that uploaded while storage held only its first entry', () => {
+  let id;
+
+  beforeEach(async () => {
+    id = startFreeSession(device, [true]);
+    await waitForStorage();
+    const freeStorage = rejectWritesAndRemovals(device.storage);
+    logShots(device, [false, true]);
+    device.dispatch(finishLiveSession());
+    await device.waitForUploads();
+    await device.kill();
+    freeStorage();
+  });
+
+  test.each([
+    ['finished', finishLiveSession],
+    ['discarded', discardLiveSession],
+  ])('stays whole when its stale copy is %s', async (description, createAction) => {
+    await device.launch();
+
+    device.dispatch(createAction());
+
+    await device.waitForUploads();
+    await expectServerSessions(account, { [id]: TOTALS });
+    expect(device.select(selectAllSessions)).toMatchObject([{ id, ...TOTALS }]);
+  });
+
+  test('stays whole when its stale copy is finished offline, before another relaunch', async () => {
+    await device.goOffline();
+    await device.launch();
+    device.dispatch(finishLiveSession());
+    await device.relaunch();
+
+    await device.goOnline();
+
+    await device.waitForUploads();
+    await expectServerSessions(account, { [id]: TOTALS });
+  });
+
+  test('stays whole when its stale copy is recovered as an orphaned draft', async () => {
+    await device.storage.removeItem(getStorageKey(account.id, 'live'));
+
+    await device.launch();
+
+    await device.waitForUploads();
+    await expectServerSessions(account, { [id]: TOTALS });
+  });
+
+  test('gives the shots that are added to its stale copy a session of their own', async () => {
+    await device.launch();
+    device.clock.set(Date.now() + 24 * HOUR_MS);
+    logShots(device, [false, false]);
+
+    device.dispatch(finishLiveSession());
+
+    await device.waitForUploads();
+    const newId = getReplacementId(id);
+    await expectServerSessions(account, { [id]: TOTALS, [newId]: { attempts: 2, makes: 0 } });
+    expect((await readDocument(`sessions/${newId}`)).startedAt).toBe(device.clock.now());
+  });
+});
+
+test('a restored session replaces the checkpoint that another device kept', async () => {
+  const id = startAssignment(device, createLocalAssignment());
+  device.dispatch(logSet({ attempts: 10, makes: 4 }));
+  await device.waitForUploads();
+  const otherDevice = await launchSyncDevice(account);
+  otherDevice.dispatch(keepUnfinishedSession(id));
+  await otherDevice.waitForUploads();
+  device.dispatch(undoLastEntry());
+  device.dispatch(logSet(TOTALS));
+  await device.relaunch();
+
+  device.dispatch(finishLiveSession());
+
+  await device.waitForUploads();
+  await expectServerSessions(account, { [id]: TOTALS });
+});
