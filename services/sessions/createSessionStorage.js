@@ -4,7 +4,7 @@ import { createRecordReader } from './recordReader';
 import { createRecordWriter } from './recordWriter';
 import { createUnsyncedStorage } from './unsyncedStorage';
 
-/** Returns `{ unsyncedStorage, historyStorage, waitForWrites }`, which share one write order. */
+/** Returns the storage services of sessions, which share one write order. */
 export function createSessionStorage({
   userStorage,
   userId,
@@ -28,6 +28,7 @@ export function createSessionStorage({
       pagedReader,
       userId,
     }),
+    retryFailedWrites: writer.retryFailedWrites,
     waitForWrites: writer.waitForWrites,
   };
 }

@@ -5,7 +5,7 @@
  */
 export function createRecordWriter(userStorage, onStatus) {
   const failedRecords = new Map();
-  // A removal also succeeds on full storage, so only a stored value resets this.
+  // A removal also succeeds on full storage, so it does not reset this.
   let hasFailure = false;
   let lastOperation = Promise.resolve(true);
 
@@ -58,6 +58,12 @@ export function createRecordWriter(userStorage, onStatus) {
 
     /** For unsynced work. Failed records are written again after each successful operation. */
     writeWithRetry: (records) => enqueueOperation(() => applyRetriedRecords(records)),
+
+    /** Writes the failed records again. With none, no unsynced work is at risk, so the failure ends. */
+    retryFailedWrites: () =>
+      enqueueOperation(async () => {
+        hasFailure = false;
+      }),
 
     /** Removes each group of keys only after the group before it is gone. */
     removeInOrder: (keyGroups) =>

@@ -50,6 +50,14 @@ function startTransfers(signal) {
   };
 }
 
+/** Repeats failed storage writes at each app state change, because space is freed in other apps. */
+function startWriteRetries(signal) {
+  return (dispatch, getState, { appState, retryFailedWrites }) => {
+    const subscription = appState.addEventListener('change', retryFailedWrites);
+    signal.addEventListener('abort', () => subscription.remove());
+  };
+}
+
 /**
  * Restores the live session, then the history. The store can start from a cached user id, so
  * transfers run only while Firebase Auth reports that same user.
@@ -59,6 +67,7 @@ export function startSync() {
     syncTask.controller = new AbortController();
     const { signal } = syncTask.controller;
 
+    dispatch(startWriteRetries(signal));
     await dispatch(restoreLiveSession());
     if (!signal.aborted) await dispatch(loadSessions());
     if (signal.aborted) return;

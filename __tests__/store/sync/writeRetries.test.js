@@ -1,0 +1,48 @@
+import { selectAllSessions } from '../../../store/sessions/sessionSelectors';
+import { selectHasWriteFailure } from '../../../store/sync/syncSlice';
+import { createAccount } from '../../support/fixtures';
+import { waitForStorage } from '../../support/sync/localStore';
+import { saveFreeSession } from '../../support/sync/sessionActions';
+import { fillStorage } from '../../support/sync/storageFaults';
+import { launchSyncDevice } from '../../support/sync/syncDevice';
+
+let device;
+let freeStorage;
+let sessionId;
+
+async function returnToForeground() {
+  device.appState.setState('active');
+  await waitForStorage();
+}
+
+beforeEach(async () => {
+  device = await launchSyncDevice(await createAccount({ hasProfile: false }));
+  await device.goOffline();
+  freeStorage = fillStorage(device.storage);
+  sessionId = saveFreeSession(device);
+  device.appState.setState('background');
+  await waitForStorage();
+});
+
+test('stores the session when the user returns from freeing space', async () => {
+  freeStorage();
+  await returnToForeground();
+
+  await device.relaunch();
+
+  expect(device.select(selectAllSessions)).toMatchObject([{ id: sessionId, attempts: 3 }]);
+});
+
+test('stops reporting full storage when the user returns from freeing space', async () => {
+  freeStorage();
+
+  await returnToForeground();
+
+  expect(device.select(selectHasWriteFailure)).toBe(false);
+});
+
+test('keeps reporting storage that is still full', async () => {
+  await returnToForeground();
+
+  expect(device.select(selectHasWriteFailure)).toBe(true);
+});
