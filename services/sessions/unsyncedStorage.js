@@ -25,6 +25,10 @@ function createDraftRecords({ id, teamId, assignmentId, workout, startedAt, earl
   return DRAFT_PREFIXES.map((prefix) => [prefix + id, draft]);
 }
 
+function getDraftKeys(sessionId) {
+  return DRAFT_PREFIXES.map((prefix) => prefix + sessionId);
+}
+
 function createFreeDraft(id, startedAt) {
   return { id, teamId: null, assignmentId: null, workout: null, startedAt, earlierDrillTotals: {} };
 }
@@ -70,8 +74,21 @@ export function createUnsyncedStorage({ reader, writer }) {
     return { draft, entries: entries.map((entry) => ({ ...entry, drillId: null })) };
   }
 
+  /**
+   * Takes a list of `{ sessionId, entryCount }`. Entries go last, so that an interruption never
+   * leaves a draft or a finish item with only some of them.
+   */
+  function removeSessions(items) {
+    return writer.removeInOrder([
+      items.flatMap(({ sessionId }) => getDraftKeys(sessionId)),
+      items.map(({ sessionId }) => QUEUE_PREFIX + sessionId),
+      items.flatMap(({ sessionId, entryCount }) => getEntryKeys(sessionId, entryCount)),
+    ]);
+  }
+
   return {
     readEntries,
+    removeSessions,
 
     /** Returns whether sessionId was rebuilt from its stored draft and entries since launch. */
     isSessionRestored: (sessionId) => restoredSessionIds.has(sessionId),
@@ -112,16 +129,16 @@ export function createUnsyncedStorage({ reader, writer }) {
 
     saveQueueItem: (item) => writer.writeWithRetry([createQueueRecord(item)]),
 
-    /**
-     * Takes a list of `{ sessionId, entryCount }`. Entries go last, so that an interruption never
-     * leaves a draft or a queue item with only some of them.
-     */
-    removeSessions: (items) =>
-      writer.removeInOrder([
-        items.flatMap(({ sessionId }) => DRAFT_PREFIXES.map((prefix) => prefix + sessionId)),
-        items.map(({ sessionId }) => QUEUE_PREFIX + sessionId),
-        items.flatMap(({ sessionId, entryCount }) => getEntryKeys(sessionId, entryCount)),
-      ]),
+    /** Also removes the records that a launch would restore the session from if item were lost. */
+    async saveDeleteItem(item) {
+      const write = writer.writeWithRetry([createQueueRecord(item)]);
+      writer.removeInOrder([getDraftKeys(item.sessionId)]);
+      if (await write) return;
+
+      // The queue key can still hold the session's finish item.
+      removeSessions([item]);
+      writer.writeWithRetry([createQueueRecord(item)]);
+    },
 
     /** Resolves to `{ draft, entries, selection }`, or null. Lists no keys and reads no history. */
     async readLiveSession() {

@@ -31,7 +31,8 @@ export function enqueueItem({ entryCount = 0, ...fields }) {
     const item = { ...fields, sequence, entryCount };
 
     if (item.type !== 'checkpoint') {
-      unsyncedStorage.saveQueueItem(item);
+      if (item.type === 'delete') unsyncedStorage.saveDeleteItem(item);
+      else unsyncedStorage.saveQueueItem(item);
       dispatch(applyItemsToHistory([item]));
     }
     dispatch(itemQueued(item));
