@@ -15,11 +15,13 @@ export function createHistoryStorage({
   // After a failed write no cursors are stored, so the next launch downloads what is missing.
   let hasFailedWrite = false;
 
+  /** Resolves to whether write succeeded. */
   async function trackWrite(write) {
-    if (await write) return;
+    if (await write) return true;
     hasFailedWrite = true;
     workoutRecordIdsByContent.clear();
     await writer.removeInOrder([[CURSORS_KEY]]);
+    return false;
   }
 
   /** A workout record takes the id of the first session that uses it. */

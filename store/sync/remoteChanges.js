@@ -47,10 +47,13 @@ export function applyRemoteDeletions(sessionIds) {
 
     const items = sessionIds.flatMap((id) => selectQueueItem(getState(), id) ?? []);
     const removal = historyStorage.removeSessions(sessionIds);
-    if (items.length > 0) unsyncedStorage.removeSessions(items);
+    unsyncedStorage.removeSessions(items.filter((item) => item.type !== 'delete'));
     dispatch(sessionsDeleted(sessionIds));
     dispatch(itemsRemoved(items.map((item) => item.sessionId)));
     dispatch(refreshEarlierDrillTotals());
-    await removal;
+
+    // While a history page still holds a session, its stored delete item hides it at a launch.
+    if (await removal)
+      unsyncedStorage.removeSessions(items.filter((item) => item.type === 'delete'));
   };
 }

@@ -7,6 +7,7 @@ import { applyRemoteDeletions } from '../../../store/sync/remoteChanges';
 import { receiveSession } from '../../support/sync/downloadedSessions';
 import { launchLocalStore } from '../../support/sync/localStore';
 import { saveFreeSession, startFreeSession } from '../../support/sync/sessionActions';
+import { rejectHistoryPageWrites } from '../../support/sync/storageErrors';
 
 let store;
 
@@ -37,6 +38,18 @@ test('a tombstone overrides a page that arrives after it', async () => {
   await receiveSession(store, { id: 'session-1' });
 
   expect(store.select(selectAllSessions)).toEqual([]);
+});
+
+test('a confirmed delete lasts when its history page cannot be rewritten', async () => {
+  const otherId = await receiveSession(store);
+  const deletedId = await receiveSession(store);
+  rejectHistoryPageWrites(store.storage);
+  store.dispatch(deleteSession(deletedId));
+
+  await store.dispatch(applyRemoteDeletions([deletedId]));
+
+  store = await launchLocalStore(store);
+  expect(store.select(selectAllSessions)).toMatchObject([{ id: otherId }]);
 });
 
 test.each([
