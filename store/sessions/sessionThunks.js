@@ -23,6 +23,20 @@ export function isSessionIdUsed(state, sessionId) {
   );
 }
 
+/** Skips the sessions that the store holds, because after a failed write it is newer than storage. */
+function restoreQueue({ items, orphanedDrafts }) {
+  return (dispatch, getState) => {
+    const state = getState();
+    const newItems = items.filter((item) => !isSessionIdUsed(state, item.sessionId));
+    dispatch(queueRestored(newItems));
+    dispatch(applyItemsToHistory(newItems));
+    for (const { draft, entries } of orphanedDrafts) {
+      if (isSessionIdUsed(state, draft.id)) continue;
+      dispatch(saveFinishedSession(createLiveSession(draft, entries), entries.at(-1).loggedAt));
+    }
+  };
+}
+
 /** Reads the history and the upload queue from the device. Dispatch it again after a failure. */
 export function loadSessions() {
   return async (dispatch, getState, services) => {
@@ -33,11 +47,7 @@ export function loadSessions() {
       return;
     }
 
-    dispatch(queueRestored(stored.items));
-    dispatch(applyItemsToHistory(stored.items));
-    for (const { draft, entries } of stored.orphanedDrafts) {
-      dispatch(saveFinishedSession(createLiveSession(draft, entries), entries.at(-1).loggedAt));
-    }
+    dispatch(restoreQueue(stored));
 
     const state = getState();
     const sessions = stored.sessions.filter((session) => !isSessionIdUsed(state, session.id));

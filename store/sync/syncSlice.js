@@ -24,7 +24,6 @@ export const syncSlice = createSlice({
   },
   reducers: {
     queueRestored(state, { payload: items }) {
-      for (const item of items) removeItem(state, item.sessionId);
       state.queue.unshift(...items);
     },
     itemQueued(state, { payload: item }) {

@@ -9,6 +9,7 @@ import { selectQueue } from '../../../store/sync/syncSlice';
 import { HOUR_MS } from '../../../utils/dates';
 import { createLocalStore, launchLocalStore, waitForStorage } from '../../support/sync/localStore';
 import { saveFreeSession, startFreeSession } from '../../support/sync/sessionActions';
+import { rejectWritesAndRemovals } from '../../support/sync/storageErrors';
 
 let store;
 
@@ -73,6 +74,18 @@ test('leaves the records of a session started before the load', async () => {
 
   store = await launchLocalStore(store);
   expect(store.select(selectLiveTotals)).toEqual({ attempts: 2, makes: 1 });
+});
+
+test('a repeated load keeps a delete that could not be stored', async () => {
+  const sessionId = saveFreeSession(store);
+  store = await launchLocalStore(store);
+  rejectWritesAndRemovals(store.storage);
+  store.dispatch(deleteSession(sessionId));
+
+  await store.dispatch(loadSessions());
+
+  expect(store.select(selectQueue)).toMatchObject([{ type: 'delete', sessionId }]);
+  expect(getListedIds()).toEqual([]);
 });
 
 describe('after a failed read', () => {
