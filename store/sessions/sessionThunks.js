@@ -6,12 +6,14 @@ import { queueRestored, selectIsSessionDeleted, selectQueueItem } from '../sync/
 import { selectSessionById } from './sessionSelectors';
 import { sessionsLoaded, sessionsLoadFailed, sessionsLoading } from './sessionsSlice';
 
-async function readStoredSessions({ userStorage, unsyncedStorage, historyStorage }) {
-  const keys = await userStorage.getAllKeys();
-  const { items, orphanedDrafts } = await unsyncedStorage.readQueue(keys);
+async function readStoredQueue({ userStorage, unsyncedStorage }) {
+  return unsyncedStorage.readQueue(await userStorage.getAllKeys());
+}
+
+async function readStoredHistory({ historyStorage }) {
   const sessions = await historyStorage.readSessions();
   const cursors = await historyStorage.readCursors();
-  return { items, orphanedDrafts, sessions, hasDownloaded: cursors?.hasDownloaded ?? false };
+  return { sessions, hasDownloaded: cursors?.hasDownloaded ?? false };
 }
 
 /** Returns whether sessionId is listed, live, or deleted since launch. */
@@ -41,17 +43,18 @@ function restoreQueue({ items, orphanedDrafts }) {
 export function loadSessions() {
   return async (dispatch, getState, services) => {
     dispatch(sessionsLoading());
-    const stored = await readStoredSessions(services).catch(() => null);
-    if (!stored) {
+    const queue = await readStoredQueue(services).catch(() => null);
+    const history = await readStoredHistory(services).catch(() => null);
+    // Unsynced sessions must upload even if the history stays unreadable.
+    if (queue) dispatch(restoreQueue(queue));
+    if (!queue || !history) {
       dispatch(sessionsLoadFailed());
       return;
     }
 
-    dispatch(restoreQueue(stored));
-
     const state = getState();
-    const sessions = stored.sessions.filter((session) => !isSessionIdUsed(state, session.id));
-    dispatch(sessionsLoaded({ sessions, hasDownloaded: stored.hasDownloaded }));
+    const sessions = history.sessions.filter((session) => !isSessionIdUsed(state, session.id));
+    dispatch(sessionsLoaded({ sessions, hasDownloaded: history.hasDownloaded }));
     dispatch(refreshEarlierDrillTotals());
   };
 }
