@@ -14,12 +14,12 @@ export async function removeCache(userStorage, key) {
   await userStorage.removeItem(CACHE_KEY_PREFIX + key).catch(() => {});
 }
 
-/** If the write fails, the previous value is removed, because it is now stale. */
-export async function writeCache(userStorage, key, value) {
+/** If the write fails, the previous value is stale, so it is removed unless keepsStaleCache is set. */
+export async function writeCache(userStorage, key, value, { keepsStaleCache = false } = {}) {
   try {
     await userStorage.setItem(CACHE_KEY_PREFIX + key, JSON.stringify(value));
   } catch {
-    await removeCache(userStorage, key);
+    if (!keepsStaleCache) await removeCache(userStorage, key);
   }
 }
 

@@ -6,6 +6,8 @@ import { applyConfirmedWrite } from '../subscriptions/subscriptionThunks';
 export const PROFILE_SUBSCRIPTION = {
   key: 'profile',
   isCached: true,
+  // Without a cached profile, an offline launch reaches neither Home nor the live session.
+  keepsStaleCache: true,
   subscribe: subscribeToProfile,
 };
 

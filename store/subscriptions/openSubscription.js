@@ -24,10 +24,11 @@ const FIRST_SNAPSHOT_TIMEOUT_MS = 12_000;
  * subscription has these fields:
  * - key: identifies the query and its arguments, such as `roster:${teamId}`
  * - isCached: whether the data is stored on the device for offline launches
+ * - keepsStaleCache: whether the stored data stays when newer data cannot be stored
  * - isBatched: whether its changes may wait for the next frame, for a screen that opens many
  * - subscribe({ firestore, userId }, observer): starts the listener, returns an unsubscribe function
  */
-export function openSubscription({ key, isCached, isBatched = false, subscribe }) {
+export function openSubscription({ key, isCached, keepsStaleCache, isBatched = false, subscribe }) {
   return (dispatch, getState, { firebase, userId, userStorage, subscriptionActivity }) => {
     let unsubscribe = null;
     let timeoutId = null;
@@ -50,7 +51,7 @@ export function openSubscription({ key, isCached, isBatched = false, subscribe }
       const json = JSON.stringify(data);
       if (json === cachedJson) return;
       cachedJson = json;
-      writeCache(userStorage, key, data);
+      writeCache(userStorage, key, data, { keepsStaleCache });
     }
 
     function discardCache() {

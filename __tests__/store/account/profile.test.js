@@ -1,6 +1,9 @@
-import { saveProfile, selectProfile } from '../../../store/account/profile';
+import { PROFILE_SUBSCRIPTION, saveProfile, selectProfile } from '../../../store/account/profile';
+import { retainSubscription } from '../../../store/subscriptions/subscriptionThunks';
 import { readDocument } from '../../support/admin';
 import { createAccount } from '../../support/fixtures';
+import { waitForStorage } from '../../support/sync/localStore';
+import { fillStorage } from '../../support/sync/storageFaults';
 import { launchDeviceWithProfile } from '../../support/sync/syncDevice';
 
 const PROFILE_FIELDS = { displayName: 'Maya O.', email: null };
@@ -37,6 +40,19 @@ test('shows a confirmed change while the listener is disconnected', async () => 
   await device.dispatch(saveProfile({ shareFreeSessions: true }));
 
   expect(device.select(selectProfile).shareFreeSessions).toBe(true);
+});
+
+test('has a profile for an offline launch after a change that could not be stored', async () => {
+  const device = await launchDeviceWithProfile(await createAccount());
+  fillStorage(device.storage);
+  await device.dispatch(saveProfile(PROFILE_FIELDS));
+  await device.goOffline();
+
+  await device.relaunch();
+  device.dispatch(retainSubscription(PROFILE_SUBSCRIPTION));
+  await waitForStorage();
+
+  expect(device.select(selectProfile)).toMatchObject({ id: device.userId });
 });
 
 test('fails a save that has no answer after 20 seconds', async () => {
