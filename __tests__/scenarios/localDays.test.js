@@ -68,6 +68,24 @@ test('days follow a change of time zone without a relaunch', async () => {
   expect(await phone.findByText('Today · 20 min')).toBeOnTheScreen();
 });
 
+test('a session lasts its elapsed time when the time zone changes in mid-session', async () => {
+  await startSessionAt('2027-01-08T18:00-08:00');
+  setTimeZone('Pacific/Honolulu');
+
+  await finishSessionAt('2027-01-08T16:20-10:00');
+
+  expect(await phone.findByText('Today · 20 min')).toBeOnTheScreen();
+});
+
+test('a session stays listed when a clock that was a day fast is corrected', async () => {
+  await startSessionAt('2027-01-09T18:00-08:00');
+  await finishSessionAt('2027-01-09T18:20-08:00');
+
+  returnToAppAt('2027-01-08T18:30-08:00');
+
+  expect(await phone.findByText('Tomorrow · 20 min')).toBeOnTheScreen();
+});
+
 test('a clock set back in mid-session gives no negative duration', async () => {
   await startSessionAt('2027-01-08T18:00-08:00');
   returnToAppAt('2027-01-08T18:20-08:00');

@@ -14,6 +14,7 @@ import {
   pressRapidly,
   selectZone,
 } from '../support/steps/liveSession';
+import { fillStorage } from '../support/sync/storageFaults';
 import { readLiveSessionId } from '../support/sync/storedRecords';
 
 const EMPTY_HOME_TEXT = 'No shots yet — start your first session';
@@ -180,6 +181,24 @@ describe('with one make logged', () => {
 
     expect(phone.getByText(/^A session holds up to 2,000 entries/)).toBeOnTheScreen();
     expect(getSessionTotal(phone)).toBe('2000 of 2000, 100.0%');
+  });
+
+  test('keeps an entry that is only in memory through a render error', async () => {
+    allowConsoleMessage(/Injected render error/);
+    fillStorage(phone.storage);
+    await phone.press('Miss');
+    // The session clock converts this time to a number while it renders.
+    const nowSpy = jest.spyOn(phone.clock, 'now').mockReturnValue({
+      valueOf() {
+        throw new Error('Injected render error');
+      },
+    });
+    await phone.findByText('Something went wrong');
+    nowSpy.mockRestore();
+
+    await phone.press('Try again');
+
+    expect(await phone.findByLabelText('Session total, 1 of 2, 50.0%')).toBeOnTheScreen();
   });
 
   describe('after a render error', () => {

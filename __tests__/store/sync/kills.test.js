@@ -85,6 +85,25 @@ test('a kill between any two storage writes of a delete never brings the session
   expect(survivalCount).toBe(1);
 });
 
+test('a kill between any two storage writes of an unsynced delete leaves all shots or none', async () => {
+  let survivalCount = 0;
+  await runAtEachKillPoint(async ({ account, device, killAndRelaunch }) => {
+    device.network.setConnected(false);
+    const sessionId = saveFreeSession(device, RESULTS);
+
+    await killAndRelaunch((dispatch) => {
+      dispatch(deleteSession(sessionId));
+      device.network.setConnected(true);
+    });
+
+    const isListed = device.select(selectAllSessions).length > 0;
+    if (isListed) survivalCount += 1;
+    await expectSettledSessions(account, device, isListed ? { [sessionId]: TOTALS } : {});
+  });
+
+  expect(survivalCount).toBe(1);
+});
+
 test('a kill between any two storage writes of a discard leaves all entries or none', async () => {
   const restoredAttempts = new Set();
   await runAtEachKillPoint(async ({ account, device, killAndRelaunch }) => {

@@ -18,9 +18,19 @@ import { waitUntil } from '../../support/waitUntil';
 
 const TOTALS = { attempts: 3, makes: 2 };
 const OUTAGE_DURATION_MS = 200;
+const CONNECTED_DURATIONS_MS = [0, 5, 10, 20, 40, 80, 160];
 
 let account;
 let proxy;
+
+async function interruptNetworkAfter(device, connectedDurationMs) {
+  await sleep(connectedDurationMs);
+  proxy.refuseConnections();
+  device.network.setConnected(false);
+  await sleep(20);
+  proxy.restoreConnections();
+  device.network.setConnected(true);
+}
 
 beforeEach(async () => {
   account = await createAccount({ hasProfile: false });
@@ -53,18 +63,24 @@ test('the queue drains by itself after packets were dropped silently', async () 
   await expectServerSessions(account, { [sessionId]: TOTALS });
 });
 
+test('a launch on a flapping network empties no history', async () => {
+  const { id } = await createStoredSession(account);
+  const device = await launchSyncDevice(account, proxy.hosts);
+  await device.relaunch();
+
+  for (const connectedDurationMs of CONNECTED_DURATIONS_MS) {
+    await interruptNetworkAfter(device, connectedDurationMs);
+    expect(device.select(selectAllSessions)).toMatchObject([{ id }]);
+  }
+});
+
 test('a flapping network uploads each session and shot once', async () => {
   const device = await launchSyncDevice(account, proxy.hosts);
   const totalsById = {};
 
-  for (const connectedDurationMs of [0, 5, 10, 20, 40, 80, 160]) {
+  for (const connectedDurationMs of CONNECTED_DURATIONS_MS) {
     totalsById[saveFreeSession(device)] = TOTALS;
-    await sleep(connectedDurationMs);
-    proxy.refuseConnections();
-    device.network.setConnected(false);
-    await sleep(20);
-    proxy.restoreConnections();
-    device.network.setConnected(true);
+    await interruptNetworkAfter(device, connectedDurationMs);
   }
 
   await waitUntil(() => device.select(selectQueue).length === 0);

@@ -49,6 +49,18 @@ test('sessions logged at the same time reach both devices', async () => {
   await expectSessionIds(secondDevice, sessionIds);
 });
 
+test('sessions logged at the same time keep their own shots', async () => {
+  const firstId = saveFreeSession(firstDevice, [true, true]);
+  const secondId = saveFreeSession(secondDevice, [false]);
+
+  await Promise.all([firstDevice.waitForUploads(), secondDevice.waitForUploads()]);
+
+  await expectServerSessions(account, {
+    [firstId]: { attempts: 2, makes: 2 },
+    [secondId]: { attempts: 1, makes: 0 },
+  });
+});
+
 test('a session deleted on one device leaves the storage of the other', async () => {
   const sessionId = saveFreeSession(firstDevice);
   await expectSessionIds(secondDevice, [sessionId]);

@@ -1,3 +1,4 @@
+import { MAX_SESSION_ENTRIES } from '../../../functions/domain/limits';
 import { finishLiveSession } from '../../../store/liveSession/lifecycleThunks';
 import { selectAllSessions, selectSessionById } from '../../../store/sessions/sessionSelectors';
 import { deleteSession } from '../../../store/sessions/sessionThunks';
@@ -9,11 +10,12 @@ import { waitForStorage } from '../../support/sync/localStore';
 import { denyUpload, expectServerSessions } from '../../support/sync/serverSessions';
 import { logShots, saveFreeSession, startFreeSession } from '../../support/sync/sessionActions';
 import { rejectHistoryPageReads } from '../../support/sync/storageErrors';
-import { fillStorage } from '../../support/sync/storageFaults';
+import { corruptRecord, fillStorage } from '../../support/sync/storageFaults';
 import { launchSyncDevice } from '../../support/sync/syncDevice';
 import { waitUntil } from '../../support/waitUntil';
 
 const TOTALS = { attempts: 3, makes: 2 };
+const LARGEST_UPLOAD_TIMEOUT_MS = 75_000;
 
 let account;
 let device;
@@ -36,6 +38,28 @@ test('fifty sessions saved offline upload in order', async () => {
   const sessions = await readCollection('sessions', { userId: account.id });
   sessions.sort((first, second) => first.updatedAt - second.updatedAt);
   expect(sessions.map((session) => session.id)).toEqual(sessionIds);
+});
+
+test('a session at the entry limit uploads every shot', async () => {
+  const sessionId = saveFreeSession(device, Array(MAX_SESSION_ENTRIES).fill(true));
+
+  await waitUntil(() => device.select(selectSessionById, sessionId).syncState === 'synced', {
+    timeoutMs: LARGEST_UPLOAD_TIMEOUT_MS,
+  });
+
+  await expectServerSessions(account, { [sessionId]: { attempts: 2000, makes: 2000 } });
+});
+
+test('a live session with a corrupt entry uploads its other entries', async () => {
+  const sessionId = startFreeSession(device, [true, false, true]);
+  await device.kill();
+  corruptRecord(device, `entry:${sessionId}:1`);
+  await device.launch();
+
+  device.dispatch(finishLiveSession());
+
+  await device.waitForUploads();
+  await expectServerSessions(account, { [sessionId]: { attempts: 2, makes: 2 } });
 });
 
 test('a session from a clock that is a day fast uploads', async () => {
