@@ -102,8 +102,9 @@ export function createUnsyncedStorage({ reader, writer }) {
       writer.writeWithRetry([createEntryRecord(liveSession, entry), createLiveRecord(liveSession)]),
 
     /** The draft goes last, so that a partial copy is never recovered as a second session. */
-    saveLiveSession(liveSession, entries) {
+    saveLiveSession(liveSession, entries, previousId) {
       openedSessionIds.add(liveSession.id);
+      if (restoredSessionIds.has(previousId)) restoredSessionIds.add(liveSession.id);
       writer.writeWithRetry([
         ...entries.map((entry) => createEntryRecord(liveSession, entry)),
         createLiveRecord(liveSession),

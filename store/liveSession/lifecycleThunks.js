@@ -149,7 +149,7 @@ export function replaceLiveSessionId() {
 
     const session = selectLiveSession(getState());
     const entryCount = getEntryCount(session);
-    unsyncedStorage.saveLiveSession(session, getEntries(session));
+    unsyncedStorage.saveLiveSession(session, getEntries(session), oldSession.id);
     unsyncedStorage.removeSessions([{ sessionId: oldSession.id, entryCount }]);
     dispatch(enqueueCheckpoint());
   };

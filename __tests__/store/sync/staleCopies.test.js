@@ -1,8 +1,9 @@
 import { discardLiveSession, finishLiveSession } from '../../../store/liveSession/lifecycleThunks';
+import { selectLiveSessionId } from '../../../store/liveSession/liveSessionSelectors';
 import { logSet, undoLastEntry } from '../../../store/liveSession/loggingThunks';
 import { getReplacementId } from '../../../store/sessions/replacementId';
 import { selectAllSessions } from '../../../store/sessions/sessionSelectors';
-import { keepUnfinishedSession } from '../../../store/sessions/sessionThunks';
+import { deleteSession, keepUnfinishedSession } from '../../../store/sessions/sessionThunks';
 import { HOUR_MS } from '../../../utils/dates';
 import { readDocument } from '../../support/admin';
 import { createAccount } from '../../support/fixtures';
@@ -88,6 +89,30 @@ describe('a session that uploaded while storage held only its first entry', () =
     await expectServerSessions(account, { [id]: TOTALS, [newId]: { attempts: 2, makes: 0 } });
     expect((await readDocument(`sessions/${newId}`)).startedAt).toBe(device.clock.now());
   });
+});
+
+test('a session that uploaded under a new id stays whole when its stale copy moves there', async () => {
+  const id = startAssignment(device, createLocalAssignment());
+  const newId = getReplacementId(id);
+  const waitForMove = () =>
+    device.waitWithReconnects(() => device.select(selectLiveSessionId) === newId);
+  logShots(device, [true]);
+  await device.waitForUploads();
+  const freeStorage = rejectWritesAndRemovals(device.storage);
+  (await launchSyncDevice(account)).dispatch(deleteSession(id));
+  await waitForMove();
+  logShots(device, [false, true]);
+  device.dispatch(finishLiveSession());
+  await device.waitForUploads();
+  await device.kill();
+  freeStorage();
+  await device.launch();
+  await waitForMove();
+
+  device.dispatch(finishLiveSession());
+
+  await device.waitForUploads();
+  await expectServerSessions(account, { [newId]: TOTALS });
 });
 
 test('a restored session replaces the checkpoint that another device kept', async () => {
