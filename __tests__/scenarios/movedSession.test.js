@@ -1,3 +1,4 @@
+/** @cloud-functions */
 import { serverTimestamp } from 'firebase/firestore/lite';
 
 import { getReplacementId } from '../../store/sessions/replacementId';

@@ -18,6 +18,7 @@ import {
 import { rejectWritesAndRemovals } from '../../support/sync/storageErrors';
 import { getStorageKey } from '../../support/sync/storedRecords';
 import { launchSyncDevice } from '../../support/sync/syncDevice';
+import { waitUntil } from '../../support/waitUntil';
 
 const TOTALS = { attempts: 3, makes: 2 };
 
@@ -94,8 +95,7 @@ describe('a session that uploaded while storage held only its first entry', () =
 test('a session that uploaded under a new id stays whole when its stale copy moves there', async () => {
   const id = startAssignment(device, createLocalAssignment());
   const newId = getReplacementId(id);
-  const waitForMove = () =>
-    device.waitWithReconnects(() => device.select(selectLiveSessionId) === newId);
+  const waitForMove = () => waitUntil(() => device.select(selectLiveSessionId) === newId);
   logShots(device, [true]);
   await device.waitForUploads();
   const freeStorage = rejectWritesAndRemovals(device.storage);
