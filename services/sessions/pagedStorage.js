@@ -16,11 +16,16 @@ function formatPage(records) {
   return [...records].map(([key, text]) => `${key} ${text}`).join('\n');
 }
 
+/** An unreadable page counts as corrupt: iOS drops its key, so no later read could detect it. */
+async function readPage(userStorage, key) {
+  const text = await userStorage.getItem(key).catch(() => null);
+  return { key, records: parsePage(key, text ?? '') };
+}
+
 /** Resolves to `{ pages, pagesByRecordKey }`. A page is `{ key, records }`. */
 async function readPages(userStorage) {
   const pageKeys = filterKeys(await userStorage.getAllKeys(), HISTORY_PAGE_PREFIX);
-  const pairs = pageKeys.length > 0 ? await userStorage.multiGet(pageKeys) : [];
-  const pages = pairs.map(([key, text]) => ({ key, records: parsePage(key, text ?? '') }));
+  const pages = await Promise.all(pageKeys.map((key) => readPage(userStorage, key)));
 
   const pagesByRecordKey = new Map();
   for (const page of pages) {

@@ -59,9 +59,10 @@ export function createRecordWriter(userStorage, onStatus) {
     /** For unsynced work. Failed records are written again after each successful operation. */
     writeWithRetry: (records) => enqueueOperation(() => applyRetriedRecords(records)),
 
-    /** Writes the failed records again. With none, no unsynced work is at risk, so the failure ends. */
+    /** Once the failed records are stored, no unsynced work is at risk, so the failure ends. */
     retryFailedWrites: () =>
       enqueueOperation(async () => {
+        await applyRetriedRecords([...failedRecords]);
         hasFailure = false;
       }),
 

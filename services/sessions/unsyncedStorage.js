@@ -66,7 +66,9 @@ export function createUnsyncedStorage({ reader, writer }) {
     const entries = await readEntries(sessionId);
     const backup = await reader.readRecord(DRAFT_BACKUP_PREFIX + sessionId, draftRecordSchema);
     const replacement = backup ?? createFreeDraft(sessionId, entries[0]?.loggedAt ?? 0);
-    const draft = await reader.readRecord(DRAFT_PREFIX + sessionId, draftRecordSchema, replacement);
+    const draftKey = DRAFT_PREFIX + sessionId;
+    // iOS drops the key of a value that it cannot read.
+    const draft = (await reader.readRecord(draftKey, draftRecordSchema, replacement)) ?? backup;
     if (!draft) return null;
 
     restoredSessionIds.add(sessionId);
@@ -171,11 +173,11 @@ export function createUnsyncedStorage({ reader, writer }) {
         filterKeys(keys, prefix).filter((key) => !usedIds.has(getKeyId(key)));
 
       const orphanedDrafts = [];
-      for (const key of getUnusedKeys(DRAFT_PREFIX)) {
-        const storedDraft = await readDraft(getKeyId(key));
+      for (const sessionId of new Set(DRAFT_PREFIXES.flatMap(getUnusedKeys).map(getKeyId))) {
+        const storedDraft = await readDraft(sessionId);
         if (storedDraft?.entries.length > 0) {
           orphanedDrafts.push(storedDraft);
-          usedIds.add(getKeyId(key));
+          usedIds.add(sessionId);
         }
       }
 

@@ -53,7 +53,7 @@ export function applyRemoteDeletions(sessionIds) {
     dispatch(refreshEarlierDrillTotals());
 
     // While a history page still holds a session, its stored delete item hides it at a launch.
-    if (await removal)
-      unsyncedStorage.removeSessions(items.filter((item) => item.type === 'delete'));
+    const deleteItems = items.filter((item) => item.type === 'delete');
+    if (await removal) unsyncedStorage.removeSessions(deleteItems);
   };
 }

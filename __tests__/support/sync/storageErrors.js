@@ -25,7 +25,15 @@ export function rejectHistoryPageWrites(storage) {
   return rejectCalls(storage, ['multiSet'], HISTORY_PAGE_PATTERN);
 }
 
-/** A corrupt file on iOS, where each history page has its own. Returns a restore function. */
-export function rejectHistoryPageReads(storage) {
-  return rejectCalls(storage, ['multiGet'], HISTORY_PAGE_PATTERN);
+/** On iOS a long value has its own file. If that is unreadable, one read fails and the key is dropped. */
+export function corruptValueFile(storage, corruptKey) {
+  const originalStorage = { ...storage };
+  for (const methodName of ['getItem', 'multiGet']) {
+    storage[methodName] = async (keys) => {
+      if (![keys].flat().includes(corruptKey)) return originalStorage[methodName](keys);
+      Object.assign(storage, originalStorage);
+      storage.items.delete(corruptKey);
+      throw new Error(`Failed to read the storage file of the key "${corruptKey}"`);
+    };
+  }
 }
