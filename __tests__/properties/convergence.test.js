@@ -6,7 +6,8 @@ import { selectAllSessions } from '../../store/sessions/sessionSelectors';
 import { readCollection } from '../support/admin';
 import { createAccount } from '../support/fixtures';
 import { getPropertyParameters } from '../support/sync/arbitraries';
-import { FAULT_COMMANDS, faultSequenceArbitrary } from '../support/sync/faultCommands';
+import { FAULT_COMMANDS } from '../support/sync/faultCommands';
+import { faultSequenceArbitrary } from '../support/sync/faultSequences';
 import { launchLocalStore } from '../support/sync/localStore';
 import { getUnsyncedKeys } from '../support/sync/storedRecords';
 import { createSyncDevice } from '../support/sync/syncDevice';
@@ -49,6 +50,10 @@ async function expectDeviceToMatch(device, expectedSummary) {
   await device.kill();
   const offlineStore = await launchLocalStore(device);
   expect(summarizeSessions(offlineStore.select(selectAllSessions))).toEqual(expectedSummary);
+
+  await device.launch();
+  await device.waitForUploads();
+  await device.kill();
   expect(getUnsyncedKeys(device.storage)).toEqual([]);
 }
 
@@ -69,18 +74,19 @@ async function expectConvergence(commands) {
     await FAULT_COMMANDS[type](devices[deviceIndex], models[deviceIndex], fields);
   }
 
-  devices.forEach((device, deviceIndex) => {
+  for (const [deviceIndex, device] of devices.entries()) {
+    await FAULT_COMMANDS.freeStorage(device, models[deviceIndex]);
     FAULT_COMMANDS.finishSession(device, models[deviceIndex]);
     FAULT_COMMANDS.discardSession(device, models[deviceIndex]);
-  });
+  }
   await Promise.all(devices.map(FAULT_COMMANDS.completeUploads));
 
   const expectedSessions = await applyReplacementIds(account, sessions);
   const expectedSummary = Object.fromEntries(
     [...expectedSessions].map(([id, entries]) => [id, { ...sumTotals(entries), isFinished: true }]),
   );
-  await expectServerToMatch(account, expectedSessions, expectedSummary);
   await Promise.all(devices.map((device) => expectDeviceToMatch(device, expectedSummary)));
+  await expectServerToMatch(account, expectedSessions, expectedSummary);
 }
 
 test(

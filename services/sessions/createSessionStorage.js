@@ -28,7 +28,10 @@ export function createSessionStorage({
       pagedReader,
       userId,
     }),
-    retryFailedWrites: writer.retryFailedWrites,
+    retryFailedWrites() {
+      writer.retryFailedWrites();
+      writer.enqueueOperation(pagedStorage.writeChangedPages);
+    },
     waitForWrites: writer.waitForWrites,
   };
 }

@@ -19,7 +19,6 @@ export function createHistoryStorage({
   async function trackWrite(write) {
     if (await write) return true;
     hasFailedWrite = true;
-    workoutRecordIdsByContent.clear();
     await writer.removeInOrder([[CURSORS_KEY]]);
     return false;
   }

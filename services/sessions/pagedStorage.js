@@ -40,17 +40,16 @@ async function readPages(userStorage) {
  * key per record would make each shot rewrite the whole history. Writes must not overlap.
  */
 export function createPagedStorage(userStorage, createId) {
+  // A page stays here until it is stored, so each write also repeats the failed ones.
+  const changedPages = new Set();
   let contentsPromise = null;
 
-  /** After a failure, memory may differ from storage, so the next call reads the pages again. */
   async function runWithContents(operation) {
-    contentsPromise ??= readPages(userStorage);
-    try {
-      return await operation(await contentsPromise);
-    } catch (error) {
+    contentsPromise ??= readPages(userStorage).catch((error) => {
       contentsPromise = null;
       throw error;
-    }
+    });
+    return operation(await contentsPromise);
   }
 
   function getPageWithSpace(pages) {
@@ -60,14 +59,18 @@ export function createPagedStorage(userStorage, createId) {
     return pages.at(-1);
   }
 
-  async function writePages(pages) {
-    for (const { key, records } of pages) {
+  async function writeChangedPages() {
+    for (const page of changedPages) {
+      const { key, records } = page;
       if (records.size > 0) await userStorage.multiSet([[key, formatPage(records)]]);
       else await userStorage.multiRemove([key]);
+      changedPages.delete(page);
     }
   }
 
   return {
+    writeChangedPages,
+
     getAllKeys: () => runWithContents(({ pagesByRecordKey }) => [...pagesByRecordKey.keys()]),
 
     multiGet: (keys) =>
@@ -77,19 +80,17 @@ export function createPagedStorage(userStorage, createId) {
 
     multiSet: (pairs) =>
       runWithContents(({ pages, pagesByRecordKey }) => {
-        const changedPages = new Set();
         for (const [key, text] of pairs) {
           const page = pagesByRecordKey.get(key) ?? getPageWithSpace(pages);
           page.records.set(key, text);
           pagesByRecordKey.set(key, page);
           changedPages.add(page);
         }
-        return writePages(changedPages);
+        return writeChangedPages();
       }),
 
     multiRemove: (keys) =>
       runWithContents(({ pagesByRecordKey }) => {
-        const changedPages = new Set();
         for (const key of keys) {
           const page = pagesByRecordKey.get(key);
           if (!page) continue;
@@ -97,12 +98,13 @@ export function createPagedStorage(userStorage, createId) {
           pagesByRecordKey.delete(key);
           changedPages.add(page);
         }
-        return writePages(changedPages);
+        return writeChangedPages();
       }),
 
     /** Removes the pages among userStorage's keys, without reading them. */
     async clear(keys) {
       await userStorage.multiRemove(filterKeys(keys, HISTORY_PAGE_PREFIX));
+      changedPages.clear();
       contentsPromise = null;
     },
   };

@@ -66,13 +66,15 @@ export function createRecordWriter(userStorage, onStatus) {
         hasFailure = false;
       }),
 
-    /** Removes each group of keys only after the group before it is gone. */
+    /** Removes each group of keys only after the group before it is gone. Failures are retried. */
     removeInOrder: (keyGroups) =>
       enqueueOperation(async () => {
-        for (const key of keyGroups.flat()) failedRecords.delete(key);
-        for (const keys of keyGroups) {
-          if (keys.length > 0) await userStorage.multiRemove(keys);
+        // Deleting first moves each key to the end, so that a retry keeps their order.
+        for (const key of keyGroups.flat()) {
+          failedRecords.delete(key);
+          failedRecords.set(key, null);
         }
+        for (const keys of keyGroups) await applyRetriedRecords(keys.map((key) => [key, null]));
       }),
 
     waitForWrites: () => lastOperation,

@@ -9,7 +9,7 @@ import { selectQueue } from '../../../store/sync/syncSlice';
 import { HOUR_MS } from '../../../utils/dates';
 import { createLocalStore, launchLocalStore, waitForStorage } from '../../support/sync/localStore';
 import { saveFreeSession, startFreeSession } from '../../support/sync/sessionActions';
-import { rejectWritesAndRemovals } from '../../support/sync/storageErrors';
+import { rejectWritesAndRemovals } from '../../support/sync/storageFaults';
 
 let store;
 

@@ -7,7 +7,7 @@ import { applyRemoteDeletions } from '../../../store/sync/remoteChanges';
 import { receiveSession } from '../../support/sync/downloadedSessions';
 import { launchLocalStore } from '../../support/sync/localStore';
 import { saveFreeSession, startFreeSession } from '../../support/sync/sessionActions';
-import { rejectHistoryPageWrites } from '../../support/sync/storageErrors';
+import { rejectHistoryPageWrites } from '../../support/sync/storageFaults';
 
 let store;
 

@@ -15,7 +15,7 @@ import {
   startAssignment,
   startFreeSession,
 } from '../../support/sync/sessionActions';
-import { rejectWritesAndRemovals } from '../../support/sync/storageErrors';
+import { rejectWritesAndRemovals } from '../../support/sync/storageFaults';
 import { getStorageKey } from '../../support/sync/storedRecords';
 import { launchSyncDevice } from '../../support/sync/syncDevice';
 import { waitUntil } from '../../support/waitUntil';

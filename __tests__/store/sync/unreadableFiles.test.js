@@ -4,8 +4,7 @@ import { HOUR_MS } from '../../../utils/dates';
 import { createAccount, createStoredSession } from '../../support/fixtures';
 import { readServerTotals } from '../../support/sync/serverSessions';
 import { saveFreeSession, startFreeSession } from '../../support/sync/sessionActions';
-import { corruptValueFile } from '../../support/sync/storageErrors';
-import { getHistoryPageKeys } from '../../support/sync/storageFaults';
+import { corruptValueFile, getHistoryPageKeys } from '../../support/sync/storageFaults';
 import { getStorageKey } from '../../support/sync/storedRecords';
 import { launchSyncDevice } from '../../support/sync/syncDevice';
 

@@ -3,7 +3,8 @@ import { selectHasWriteFailure } from '../../../store/sync/syncSlice';
 import { createAccount } from '../../support/fixtures';
 import { waitForStorage } from '../../support/sync/localStore';
 import { saveFreeSession } from '../../support/sync/sessionActions';
-import { fillStorage } from '../../support/sync/storageFaults';
+import { fillStorage, rejectWritesAndRemovals } from '../../support/sync/storageFaults';
+import { getUnsyncedKeys } from '../../support/sync/storedRecords';
 import { launchSyncDevice } from '../../support/sync/syncDevice';
 
 let device;
@@ -45,4 +46,29 @@ test('keeps reporting storage that is still full', async () => {
   await returnToForeground();
 
   expect(device.select(selectHasWriteFailure)).toBe(true);
+});
+
+describe('after an upload while removals fail too, and a return from freeing space', () => {
+  beforeEach(async () => {
+    freeStorage();
+    await returnToForeground();
+    freeStorage = rejectWritesAndRemovals(device.storage);
+    await device.goOnline();
+    await device.waitForUploads();
+    await device.goOffline();
+    freeStorage();
+    await returnToForeground();
+  });
+
+  test('the history has the session at an offline launch', async () => {
+    await device.relaunch();
+
+    expect(device.select(selectAllSessions)).toMatchObject([
+      { id: sessionId, syncState: 'synced' },
+    ]);
+  });
+
+  test('its unsynced records are gone', () => {
+    expect(getUnsyncedKeys(device.storage)).toEqual([]);
+  });
 });

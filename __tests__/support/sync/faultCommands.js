@@ -1,4 +1,3 @@
-import fc from 'fast-check';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { sumTotals } from '../../../functions/domain/totals';
@@ -12,18 +11,22 @@ import { chooseZone, logSet, undoLastEntry } from '../../../store/liveSession/lo
 import { selectAllSessions, selectSessionById } from '../../../store/sessions/sessionSelectors';
 import { deleteSession, keepUnfinishedSession } from '../../../store/sessions/sessionThunks';
 import { HOUR_MS } from '../../../utils/dates';
-import { countsArbitrary, createCommandArbitrary, zoneIdArbitrary } from './arbitraries';
 import { waitForStorage } from './localStore';
 import { createLocalAssignment, startAssignment } from './sessionActions';
-import { interruptStorageAfter } from './storageFaults';
+import { fillStorage, interruptStorageAfter, rejectWritesAndRemovals } from './storageFaults';
 
 const DOWNLOAD_DELAY_MS = 150;
 const ASSIGNMENT = createLocalAssignment([{ zoneIds: [1, 2, 3, 4, 5, 6, 7] }, {}]);
 
+function restoreStorage(model) {
+  model.restoreStorage?.();
+  model.restoreStorage = null;
+}
+
 /**
  * Each command acts on a device and on the model that the device is compared with. model.sessions
  * maps each saved session's id to its entries, and model.endTimes to its endedAt. model.liveEntries
- * lists this device's live entries.
+ * lists this device's live entries. model.restoreStorage is set while its storage is full.
  */
 export const FAULT_COMMANDS = {
   logEntry(device, model, { isAssigned, zoneId, counts }) {
@@ -50,7 +53,7 @@ export const FAULT_COMMANDS = {
 
   /** The session may come back live or finished. Either way it must keep every entry. */
   async killDuringFinish(device, model, { keyCount }) {
-    await waitForStorage();
+    await FAULT_COMMANDS.freeStorage(device, model);
     const interruption = interruptStorageAfter(device.storage, keyCount);
     FAULT_COMMANDS.finishSession(device, model);
     await device.kill();
@@ -102,43 +105,40 @@ export const FAULT_COMMANDS = {
     await device.waitForUploads();
   },
 
+  async fillStorage(device, model, { rejectsRemovals }) {
+    await waitForStorage();
+    const injectFault = rejectsRemovals ? rejectWritesAndRemovals : fillStorage;
+    model.restoreStorage ??= injectFault(device.storage);
+  },
+
+  /** The user frees space in another app and returns. */
+  async freeStorage(device, model) {
+    restoreStorage(model);
+    device.appState.setState('active');
+    await waitForStorage();
+  },
+
+  /** Everything uploads from memory, so the next launch finds only stale records. */
+  async killOnFullStorage(device, model) {
+    FAULT_COMMANDS.finishSession(device, model);
+    FAULT_COMMANDS.discardSession(device, model);
+    await FAULT_COMMANDS.completeUploads(device);
+    await device.kill();
+    restoreStorage(model);
+    await device.launch();
+
+    const isSaved = model.sessions.has(device.select(selectLiveSessionId));
+    device.dispatch(isSaved ? finishLiveSession() : discardLiveSession());
+  },
+
+  async relaunchApp(device, model) {
+    await FAULT_COMMANDS.freeStorage(device, model);
+    await device.relaunch();
+  },
+
   goOffline: (device) => device.goOffline(),
   dropPackets: (device) => device.setFirestoreReachable(false),
   goOnline: (device) => device.goOnline(),
-  relaunchApp: (device) => device.relaunch(),
   changeClock: (device, model, { hourCount }) => device.clock.advance(hourCount * HOUR_MS),
   waitBriefly: (device, model, { durationMs }) => sleep(durationMs),
 };
-
-function createWeightedCommand(weight, type, fields) {
-  return { weight, arbitrary: createCommandArbitrary(type, { deviceIndex: fc.nat(1), ...fields }) };
-}
-
-export const faultSequenceArbitrary = fc.array(
-  fc.oneof(
-    createWeightedCommand(10, 'logEntry', {
-      isAssigned: fc.boolean(),
-      zoneId: zoneIdArbitrary,
-      counts: countsArbitrary,
-    }),
-    createWeightedCommand(1, 'undoEntry'),
-    createWeightedCommand(4, 'finishSession'),
-    createWeightedCommand(1, 'killDuringFinish', { keyCount: fc.nat(2) }),
-    createWeightedCommand(1, 'discardSession'),
-    createWeightedCommand(3, 'deleteSession', { sessionIndex: fc.nat() }),
-    createWeightedCommand(1, 'deleteOutdatedCheckpoint', {
-      isDeletedOffline: fc.boolean(),
-      zoneId: zoneIdArbitrary,
-      counts: countsArbitrary,
-    }),
-    createWeightedCommand(1, 'keepUnfinishedSessions'),
-    createWeightedCommand(2, 'completeUploads'),
-    createWeightedCommand(1, 'goOffline'),
-    createWeightedCommand(1, 'dropPackets'),
-    createWeightedCommand(2, 'goOnline'),
-    createWeightedCommand(2, 'relaunchApp'),
-    createWeightedCommand(1, 'changeClock', { hourCount: fc.integer({ min: -24, max: 24 }) }),
-    createWeightedCommand(4, 'waitBriefly', { durationMs: fc.nat(60) }),
-  ),
-  { minLength: 8, maxLength: 32, size: 'max' },
-);

@@ -2,8 +2,12 @@ import { getStorageKey } from './storedRecords';
 
 export const CORRUPT_TEXT = '{"attempts":3,"mak';
 
+function isHistoryPageKey(key) {
+  return key.includes(':history:');
+}
+
 export function getHistoryPageKeys(storage) {
-  return [...storage.items.keys()].filter((key) => key.includes(':history:'));
+  return [...storage.items.keys()].filter(isHistoryPageKey);
 }
 
 /** Replaces the record that key names, which is a stored value or a line of a history page. */
@@ -27,10 +31,41 @@ function replaceMethods(storage, methods) {
   return () => Object.assign(storage, originalStorage);
 }
 
+/** Rejects each call of methodNames with a key that satisfies isRejected. Returns a restore function. */
+function rejectCalls(storage, methodNames, isRejected = () => true) {
+  const methods = methodNames.map((methodName) => {
+    const method = storage[methodName];
+    // target is a key, a list of keys or a list of [key, value] pairs.
+    async function rejectOrCall(target, value) {
+      const keys = [target].flat().map((item) => (Array.isArray(item) ? item[0] : item));
+      const rejectedKey = keys.find(isRejected);
+      if (rejectedKey) throw new Error(`${methodName} failed for the key "${rejectedKey}"`);
+      return method(target, value);
+    }
+    return [methodName, rejectOrCall];
+  });
+  return replaceMethods(storage, Object.fromEntries(methods));
+}
+
 /** Makes every write fail, while reads and removals work. Returns a function that frees space. */
 export function fillStorage(storage) {
-  const rejectWrite = () => Promise.reject(new Error('database or disk is full (SQLITE_FULL)'));
-  return replaceMethods(storage, { setItem: rejectWrite, multiSet: rejectWrite });
+  return rejectCalls(storage, ['setItem', 'multiSet']);
+}
+
+/** A full disk on iOS, where a removal rewrites a file too. Returns a function that frees space. */
+export function rejectWritesAndRemovals(storage) {
+  return rejectCalls(storage, ['setItem', 'multiSet', 'removeItem', 'multiRemove']);
+}
+
+/** Storage with space for small records only. Returns a function that frees space. */
+export function rejectHistoryPageWrites(storage) {
+  return rejectCalls(storage, ['multiSet'], isHistoryPageKey);
+}
+
+/** On iOS a long value has its own file. If that is unreadable, one read fails and the key is dropped. */
+export function corruptValueFile(storage, corruptKey) {
+  const dropCorruptKey = (key) => key === corruptKey && storage.items.delete(key);
+  rejectCalls(storage, ['getItem', 'multiGet'], dropCorruptKey);
 }
 
 /**
