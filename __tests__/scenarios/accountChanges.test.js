@@ -1,6 +1,4 @@
-import { act } from '@testing-library/react-native';
-import { signOut } from 'firebase/auth';
-
+import { setAuthUserDisabled } from '../support/admin';
 import { createAccount } from '../support/fixtures';
 import { launchPhone } from '../support/phone';
 import { finishAndReturnHome, finishSession, logShots } from '../support/steps/liveSession';
@@ -34,7 +32,10 @@ beforeEach(async () => {
 });
 
 test('the live session survives when the sign-in expires', async () => {
-  await act(() => signOut(phone.dependencies.firebase.auth));
+  const user = phone.dependencies.firebase.auth.currentUser;
+  await setAuthUserDisabled(account.id, true);
+  await expect(user.getIdToken(true)).rejects.toMatchObject({ code: 'auth/user-disabled' });
+  await setAuthUserDisabled(account.id, false);
 
   await signInAs(account);
 

@@ -1,9 +1,13 @@
 /** @cloud-functions */
 import { createInvitationMessage } from '../../functions/domain/joinCode';
-import { MAX_FAILED_CODE_LOOKUPS } from '../../functions/domain/limits';
+import {
+  MAX_FAILED_CODE_LOOKUPS,
+  MAX_TEAM_PLAYERS,
+  MAX_USER_MEMBERSHIPS,
+} from '../../functions/domain/limits';
 import { writeDocument } from '../support/admin';
 import { delayNextResponse, dropNextRequest } from '../support/callableFaults';
-import { createAccount, createPlayer, createTeam } from '../support/fixtures';
+import { createAccount, createPlayer, createTeam, writeMemberships } from '../support/fixtures';
 import { launchPhone } from '../support/phone';
 import { enterJoinCode, openJoinTeam } from '../support/steps/teams';
 
@@ -18,10 +22,10 @@ beforeAll(async () => {
   nonMember = await createAccount();
 });
 
-async function requestJoin(account) {
+async function requestJoin(account, { joinCode, name } = team) {
   const phone = await launchPhone(account);
-  await enterJoinCode(phone, team.joinCode);
-  await phone.press(`Join ${team.name}`);
+  await enterJoinCode(phone, joinCode);
+  await phone.press(`Join ${name}`);
   return phone;
 }
 
@@ -129,6 +133,25 @@ describe('Join Team refuses', () => {
     const phone = await requestJoin(player);
 
     expect(await phone.findByText('Ask your coach for a new code')).toBeOnTheScreen();
+  });
+
+  test('the 101st player', async () => {
+    const fullTeam = await createTeam(await createAccount());
+    await writeMemberships(Array(MAX_TEAM_PLAYERS).fill({ teamId: fullTeam.id }));
+
+    const phone = await requestJoin(nonMember, fullTeam);
+
+    expect(await phone.findByText(/A team can have up to 100 players/)).toBeOnTheScreen();
+  });
+
+  test("an account's 21st team", async () => {
+    const account = await createAccount();
+    const membership = { userId: account.id, teamName: 'Summer League' };
+    await writeMemberships(Array(MAX_USER_MEMBERSHIPS).fill(membership));
+
+    const phone = await requestJoin(account);
+
+    expect(await phone.findByText(/You can be on up to 20 teams/)).toBeOnTheScreen();
   });
 
   test('a lookup after 20 wrong codes', async () => {

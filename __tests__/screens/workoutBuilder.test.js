@@ -16,6 +16,7 @@ import {
   launchOnWorkoutBuilder,
   pickRepeatDays,
 } from '../support/steps/coach';
+import { pressRapidly } from '../support/steps/liveSession';
 
 let team;
 let player;
@@ -50,6 +51,15 @@ test('assigns a one-drill workout to the whole team in 5 taps, without typing', 
   expect(await readSavedAssignments()).toMatchObject([
     { workout: { name: 'Top 3', drills: [drill] }, includesAllPlayers: true, dueDate: null },
   ]);
+});
+
+test('assigns once for two rapid taps on Save', async () => {
+  await openBuilder();
+  await addCornerDrill(phone);
+
+  pressRapidly(phone, 'Save and assign', 2);
+
+  expect(await readSavedAssignments()).toHaveLength(1);
 });
 
 test('opens the saved assignment in the tab that the coach came from', async () => {

@@ -12,9 +12,11 @@ import {
   Timestamp,
   updateDoc,
   where,
+  writeBatch,
 } from 'firebase/firestore/lite';
 
 import { AUTH_EMULATOR_URL, FIRESTORE_ADDRESS, PROJECT_ID } from './firebaseClient';
+import { FUNCTIONS_PROJECT_ID } from './jest/projectIds';
 
 // The emulators give this token admin access, so it bypasses the security rules.
 const ADMIN_TOKEN = 'owner';
@@ -67,6 +69,15 @@ export function writeDocument(path, fields) {
   return retryServerError(() => setDoc(doc(firestore, path), fields));
 }
 
+/** Writes a list of `[path, fields]` in one batch. */
+export function writeDocuments(entries) {
+  return retryServerError(() => {
+    const batch = writeBatch(firestore);
+    for (const [path, fields] of entries) batch.set(doc(firestore, path), fields);
+    return batch.commit();
+  });
+}
+
 export function updateDocument(path, fields) {
   return retryServerError(() => updateDoc(doc(firestore, path), fields));
 }
@@ -75,16 +86,26 @@ export function deleteDocument(path) {
   return retryServerError(() => deleteDoc(doc(firestore, path)));
 }
 
-export async function hasAuthUser(userId) {
+/** The Auth emulator keeps the users of every project's clients in its default project. */
+async function sendAccountsRequest(methodName, request) {
   const response = await fetch(
-    `${AUTH_EMULATOR_URL}/identitytoolkit.googleapis.com/v1/projects/${PROJECT_ID}/accounts:lookup`,
+    `${AUTH_EMULATOR_URL}/identitytoolkit.googleapis.com/v1/projects/${FUNCTIONS_PROJECT_ID}/accounts:${methodName}`,
     {
       method: 'POST',
       headers: { Authorization: `Bearer ${ADMIN_TOKEN}`, 'Content-Type': 'application/json' },
-      body: JSON.stringify({ localId: [userId] }),
+      body: JSON.stringify(request),
     },
   );
-  if (!response.ok) throw new Error(`The lookup of userId ${userId} returned ${response.status}`);
-  const { users = [] } = await response.json();
+  if (!response.ok) throw new Error(`accounts:${methodName} returned ${response.status}`);
+  return response.json();
+}
+
+export async function hasAuthUser(userId) {
+  const { users = [] } = await sendAccountsRequest('lookup', { localId: [userId] });
   return users.length > 0;
+}
+
+/** Auth refuses to refresh a disabled user's ID token. */
+export function setAuthUserDisabled(userId, isDisabled) {
+  return sendAccountsRequest('update', { localId: userId, disableUser: isDisabled });
 }

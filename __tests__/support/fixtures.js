@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import { sumTotals } from '../../functions/domain/totals';
 import { callFunction } from '../../services/callableService';
-import { readDocument, writeDocument } from './admin';
+import { readDocument, writeDocument, writeDocuments } from './admin';
 import {
   closeFirebaseClient,
   createFirebaseClient,
@@ -79,6 +79,15 @@ export async function createPlayer(team, accountOptions) {
 export async function createTeamWithPlayer(playerOptions) {
   const team = await createTeam(await createAccount({ displayName: 'Coach Rivera' }));
   return { team, player: await createPlayer(team, playerOptions) };
+}
+
+/** Writes an active player's membership for each of fieldsList. teamId and userId default to new ids. */
+export function writeMemberships(fieldsList) {
+  const entries = fieldsList.map(({ teamId = randomUUID(), userId = randomUUID(), ...fields }) => [
+    `memberships/${teamId}_${userId}`,
+    { teamId, userId, role: 'player', status: 'active', ...fields },
+  ]);
+  return writeDocuments(entries);
 }
 
 export function createDrill(fields) {
