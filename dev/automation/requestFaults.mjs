@@ -86,6 +86,8 @@ export async function routeRequestFaults(context) {
       areWritesBlocked = true;
     },
     hangRequests: (target) => interceptRequests(target, (route) => hangingRoutes.push(route)),
+    /** The next request to target never gets an answer, as after silent packet loss. */
+    dropNextRequest: (target) => interceptRequests(target, () => faults.delete(target)),
     failRequests: (target, reason) =>
       interceptRequests(target, (route) => parseTarget(target).fail(route, reason)),
     async restoreRequests() {

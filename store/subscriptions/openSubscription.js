@@ -2,6 +2,7 @@ import { SHOULD_AUTOBATCH } from '@reduxjs/toolkit';
 
 import { readCache, removeCache, writeCache } from '../../services/cacheStorage';
 import { calculateBackoffDelay } from '../../utils/backoff';
+import { reconnectIfOnline, STALL_TIMEOUT_MS } from '../stalledRequests';
 import {
   subscriptionClosed,
   subscriptionDisconnected,
@@ -63,12 +64,17 @@ export function openSubscription({ key, isCached, keepsStaleCache, isBatched = f
       dispatchChange(subscriptionDisconnected({ key }));
     }
 
+    function handleStall() {
+      reportDisconnection();
+      scheduleTimeout(() => dispatch(reconnectIfOnline()), STALL_TIMEOUT_MS);
+    }
+
     // While other listeners receive snapshots, this one is only waiting for its turn.
     function waitForFirstSnapshot() {
       const { snapshotCount } = subscriptionActivity;
       scheduleTimeout(() => {
         if (subscriptionActivity.snapshotCount > snapshotCount) waitForFirstSnapshot();
-        else reportDisconnection();
+        else handleStall();
       }, FIRST_SNAPSHOT_TIMEOUT_MS);
     }
 

@@ -7,11 +7,14 @@ import { calculateBackoffDelay } from '../../utils/backoff';
 import { selectIsOnline } from '../deviceSlice';
 import { selectSessionsStatus } from '../sessions/sessionSelectors';
 import { downloadCompleted } from '../sessions/sessionsSlice';
+import { waitForResponse } from '../stalledRequests';
 import { applyTombstones } from './deletionConflicts';
 import { applyRemoteSessions } from './remoteChanges';
 import { downloadFailed } from './syncSlice';
 
 const INITIAL_CURSORS = { sessions: null, tombstones: null, hasDownloaded: false };
+// A reconnect restarts the page, so this must be enough for a full one on a slow network.
+const PAGE_TIMEOUT_MS = 90_000;
 
 function applyRecords(feedName, records) {
   return feedName === 'sessions' ? applyRemoteSessions(records) : applyTombstones(records);
@@ -33,7 +36,8 @@ function downloadPages(context, startCursors, signal) {
     for (const feedName of FEED_NAMES) {
       let hasMore = true;
       while (hasMore && !signal.aborted) {
-        const page = await fetchChanges(context, feedName, endCursors[feedName]);
+        const request = fetchChanges(context, feedName, endCursors[feedName]);
+        const page = await dispatch(waitForResponse(request, signal, PAGE_TIMEOUT_MS));
         if (signal.aborted) break;
         await dispatch(applyRecords(feedName, page.records));
         if (page.resumeCursor) updateCursors({ [feedName]: page.resumeCursor });

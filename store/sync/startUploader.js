@@ -4,8 +4,8 @@ import { selectNextQueueItem } from './syncSlice';
 import { uploadItem } from './uploadItem';
 
 /**
- * Sends the queue in order, one item at a time, until signal is aborted. There is no timeout:
- * Firestore keeps an unanswered write pending and sends it again itself.
+ * Sends the queue in order, one item at a time, until signal is aborted. An unanswered write
+ * is never abandoned: Firestore keeps it pending and sends it again after each reconnect.
  * The thunk returns a function that ends any backoff delay.
  */
 export function startUploader(signal) {

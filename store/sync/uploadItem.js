@@ -10,6 +10,7 @@ import {
 } from '../../services/sessions/sessionUploads';
 import { selectSessionById } from '../sessions/sessionSelectors';
 import { sessionsSaved } from '../sessions/sessionsSlice';
+import { waitForResponse } from '../stalledRequests';
 import { cancelSessionDeletion, resolveDeletedItem } from './deletionConflicts';
 import { applyRemoteDeletions } from './remoteChanges';
 import { isStaleCopy, resolveStaleCopy } from './staleCopies';
@@ -64,6 +65,7 @@ export function uploadItem(item, signal) {
   return async (dispatch, getState, { firebase, userId, unsyncedStorage, waitForWrites }) => {
     const context = { firestore: firebase.firestore, userId };
     const isCurrent = () => !signal.aborted && selectQueueItem(getState(), item.sessionId) === item;
+    const getResponse = (request) => dispatch(waitForResponse(request, signal));
 
     // Storage goes first, so that a relaunch never reopens a session that the server has finished.
     await waitForWrites();
@@ -71,7 +73,7 @@ export function uploadItem(item, signal) {
       item.entries ?? (await unsyncedStorage.readEntries(item.sessionId, item.entryCount));
 
     const uploadedSession =
-      item.isRestored && (await fetchUploadedSession(context, item.sessionId));
+      item.isRestored && (await getResponse(fetchUploadedSession(context, item.sessionId)));
     if (uploadedSession && isStaleCopy(item, entries, uploadedSession)) {
       if (isCurrent()) dispatch(resolveStaleCopy(item, entries, uploadedSession));
       return;
@@ -81,14 +83,14 @@ export function uploadItem(item, signal) {
     let newerSession = null;
     try {
       for (const write of createWrites(context, item, entries)) {
-        if (isCurrent()) newerSession = await write();
+        if (isCurrent()) newerSession = await getResponse(write());
       }
     } catch (error) {
       if (!isCurrent()) return;
       if (isTransientError(error)) throw error;
 
       // With invalid credentials this read fails too, so they never count as a rejection.
-      const tombstone = await fetchTombstone(context, item.sessionId);
+      const tombstone = await getResponse(fetchTombstone(context, item.sessionId));
       if (!isCurrent()) return;
       dispatch(tombstone ? resolveDeletedItem(item, entries, tombstone) : rejectItem(item));
       return;

@@ -5,6 +5,8 @@ import {
 } from '../../../store/subscriptions/subscriptionThunks';
 import { createSubscriptionStore, SUBSCRIPTION_KEY } from '../../support/subscriptionStore';
 
+jest.mock('../../../services/sessions/syncConnection');
+
 const LISTENER_ERROR = { code: 'resource-exhausted' };
 
 let store;
