@@ -3,7 +3,6 @@ import { Query, Transaction } from 'firebase-admin/firestore';
 import { PAGE_SIZE } from '../../../functions/services/pagination';
 import {
   findPathsContaining,
-  firestore,
   readDocument,
   readEvents,
   readProgress,
