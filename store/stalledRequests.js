@@ -11,17 +11,29 @@ export function reconnectIfOnline() {
   };
 }
 
-/** The thunk settles as request does. Until then, or until signal is aborted, it reconnects every timeoutMs. */
+/**
+ * The thunk settles as request does. Until then, or until signal is aborted, it reconnects after
+ * timeoutMs. The timeout doubles each time, so that a request on a slow network can finish.
+ */
 export function waitForResponse(request, signal, timeoutMs = STALL_TIMEOUT_MS) {
   return (dispatch) => {
     if (signal.aborted) return request;
+    let timeoutId;
 
-    const intervalId = setInterval(() => dispatch(reconnectIfOnline()), timeoutMs);
-    function stopReconnecting() {
-      clearInterval(intervalId);
-      signal.removeEventListener('abort', stopReconnecting);
+    function scheduleReconnect(delayMs) {
+      timeoutId = setTimeout(() => {
+        dispatch(reconnectIfOnline());
+        scheduleReconnect(2 * delayMs);
+      }, delayMs);
     }
-    signal.addEventListener('abort', stopReconnecting);
-    return request.finally(stopReconnecting);
+
+    function cancelReconnect() {
+      clearTimeout(timeoutId);
+      signal.removeEventListener('abort', cancelReconnect);
+    }
+
+    scheduleReconnect(timeoutMs);
+    signal.addEventListener('abort', cancelReconnect);
+    return request.finally(cancelReconnect);
   };
 }

@@ -24,10 +24,16 @@ describe('an unanswered request', () => {
     store.dispatch(waitForResponse(UNANSWERED_REQUEST, controller.signal));
   });
 
-  test('reconnects every 20 seconds', () => {
-    jest.advanceTimersByTime(59_000);
+  test.each([
+    [19_999, 0],
+    [20_000, 1],
+    [59_999, 1],
+    [60_000, 2],
+    [140_000, 3],
+  ])('after %i ms has caused %i reconnects', (durationMs, expectedCount) => {
+    jest.advanceTimersByTime(durationMs);
 
-    expect(reconnectFirestore).toHaveBeenCalledTimes(2);
+    expect(reconnectFirestore).toHaveBeenCalledTimes(expectedCount);
   });
 
   test('does not reconnect while the device is offline', () => {
