@@ -16,9 +16,9 @@ function formatPage(records) {
   return [...records].map(([key, text]) => `${key} ${text}`).join('\n');
 }
 
-/** An unreadable page counts as corrupt: iOS drops its key, so no later read could detect it. */
+/** iOS drops the key of a file that it cannot read. The second read finds that, as a corrupt page. */
 async function readPage(userStorage, key) {
-  const text = await userStorage.getItem(key).catch(() => null);
+  const text = await userStorage.getItem(key).catch(() => userStorage.getItem(key));
   return { key, records: parsePage(key, text ?? '') };
 }
 

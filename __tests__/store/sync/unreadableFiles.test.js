@@ -4,7 +4,11 @@ import { HOUR_MS } from '../../../utils/dates';
 import { createAccount, createStoredSession } from '../../support/fixtures';
 import { readServerTotals } from '../../support/sync/serverSessions';
 import { saveFreeSession, startFreeSession } from '../../support/sync/sessionActions';
-import { corruptValueFile, getHistoryPageKeys } from '../../support/sync/storageFaults';
+import {
+  corruptValueFile,
+  getHistoryPageKeys,
+  rejectHistoryPageReads,
+} from '../../support/sync/storageFaults';
 import { getStorageKey } from '../../support/sync/storedRecords';
 import { launchSyncDevice } from '../../support/sync/syncDevice';
 
@@ -29,10 +33,7 @@ beforeEach(async () => {
 });
 
 describe('an unreadable history page', () => {
-  let unsyncedId;
-
   beforeEach(async () => {
-    unsyncedId = saveFreeSession(device, RESULTS);
     corruptValueFile(device.storage, getHistoryPageKeys(device.storage)[0]);
     await device.relaunch();
   });
@@ -46,24 +47,41 @@ describe('an unreadable history page', () => {
 
     await device.goOnline();
 
-    await device.waitForSessions((sessions) => expect(sessions).toHaveLength(3));
-  });
-
-  test('does not stop an upload', async () => {
-    await device.goOnline();
-
-    await expectUpload(unsyncedId);
+    await device.waitForSessions((sessions) => expect(sessions).toHaveLength(2));
   });
 });
 
-test.each(['draft', 'draftBackup'])('a live session survives an unreadable %s', async (prefix) => {
-  const sessionId = startFreeSession(device, RESULTS);
-  corruptValueFile(device.storage, getStorageKey(account.id, `${prefix}:${sessionId}`));
+test('an intact history page outlasts a launch that cannot read it', async () => {
+  const restoreReads = rejectHistoryPageReads(device.storage);
+  await device.relaunch();
+  restoreReads();
 
   await device.relaunch();
 
-  expect(device.select(selectAllSessions)[0]).toMatchObject({ id: sessionId, ...TOTALS });
+  expect(device.select(selectAllSessions)).toHaveLength(2);
 });
+
+test('a session uploads although every read of the history fails', async () => {
+  const sessionId = saveFreeSession(device, RESULTS);
+  rejectHistoryPageReads(device.storage);
+  await device.relaunch();
+
+  await device.goOnline();
+
+  await expectUpload(sessionId);
+});
+
+test.each(['draft', 'draftBackup'])(
+  'a live session whose %s is unreadable is saved as finished',
+  async (prefix) => {
+    const sessionId = startFreeSession(device, RESULTS);
+    corruptValueFile(device.storage, getStorageKey(account.id, `${prefix}:${sessionId}`));
+
+    await device.relaunch();
+
+    expect(device.select(selectAllSessions)[0]).toMatchObject({ id: sessionId, ...TOTALS });
+  },
+);
 
 test('a session whose queue item is unreadable uploads at the next launch', async () => {
   const sessionId = saveFreeSession(device, RESULTS);

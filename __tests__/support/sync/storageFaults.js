@@ -62,6 +62,11 @@ export function rejectHistoryPageWrites(storage) {
   return rejectCalls(storage, ['multiSet'], isHistoryPageKey);
 }
 
+/** Returns a function that allows the reads again. */
+export function rejectHistoryPageReads(storage) {
+  return rejectCalls(storage, ['getItem', 'multiGet'], isHistoryPageKey);
+}
+
 /** On iOS a long value has its own file. If that is unreadable, one read fails and the key is dropped. */
 export function corruptValueFile(storage, corruptKey) {
   const dropCorruptKey = (key) => key === corruptKey && storage.items.delete(key);
