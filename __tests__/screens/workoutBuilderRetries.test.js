@@ -19,12 +19,14 @@ import {
 const ORIGINAL_NAME = 'Corner threes';
 const EDITED_NAME = 'Friday shooting';
 const SAVE_LABEL = /^Save and assign/;
-const [TODAY, DAY_1, DAY_2, DAY_3, DAY_4] = [0, 1, 2, 3, 4].map(getRelativeDate);
 
+// Today and the next four days.
+let dates;
 let team;
 let phone;
 
 beforeEach(async () => {
+  dates = [0, 1, 2, 3, 4].map(getRelativeDate);
   ({ team } = await createTeamWithPlayer());
   phone = await launchOnWorkoutBuilder(team);
   await addCornerDrill(phone);
@@ -100,12 +102,12 @@ describe('after a request that never reached the server', () => {
 test('a first request that arrives after a retry with another due date adds nothing', async () => {
   const deliverFirstRequest = delayNextRequest('createAssignment');
   await saveAndWaitForFailure();
-  await setDueDateAndSave(DAY_3);
+  await setDueDateAndSave(dates[3]);
   await waitForAssignmentDetail();
 
   await deliverFirstRequest();
 
-  expect(await readStoredVersions()).toEqual([[DAY_3, ORIGINAL_NAME]]);
+  expect(await readStoredVersions()).toEqual([[dates[3], ORIGINAL_NAME]]);
 });
 
 test('closing the form after an offline save says that nothing is assigned', async () => {
@@ -139,7 +141,7 @@ describe('after a lost response', () => {
   });
 
   test('a retry with another due date creates no second assignment', async () => {
-    await setDueDateAndSave(DAY_3);
+    await setDueDateAndSave(dates[3]);
 
     await waitForEarlierVersionResult();
     expect(await readStoredVersions()).toEqual([[null, ORIGINAL_NAME]]);
@@ -187,7 +189,7 @@ describe('after a lost response', () => {
 
 describe('after the second of three days never reached the server', () => {
   beforeEach(async () => {
-    await pickRepeatDays(phone, [DAY_1, DAY_3, DAY_4]);
+    await pickRepeatDays(phone, [dates[1], dates[3], dates[4]]);
     dropNextRequest('createAssignment', { skipCount: 1 });
     await saveAndWaitForFailure();
   });
@@ -205,9 +207,9 @@ describe('after the second of three days never reached the server', () => {
 
     await waitForEarlierVersionResult();
     expect(await readStoredVersions()).toEqual([
-      [DAY_1, ORIGINAL_NAME],
-      [DAY_3, EDITED_NAME],
-      [DAY_4, EDITED_NAME],
+      [dates[1], ORIGINAL_NAME],
+      [dates[3], EDITED_NAME],
+      [dates[4], EDITED_NAME],
     ]);
   });
 
@@ -225,17 +227,17 @@ describe('after the second of three days never reached the server', () => {
 
     await waitForAssignmentDetail();
     expect(await readStoredVersions()).toEqual([
-      [DAY_1, ORIGINAL_NAME],
-      [DAY_1, EDITED_NAME],
-      [DAY_3, EDITED_NAME],
-      [DAY_4, EDITED_NAME],
+      [dates[1], ORIGINAL_NAME],
+      [dates[1], EDITED_NAME],
+      [dates[3], EDITED_NAME],
+      [dates[4], EDITED_NAME],
     ]);
   });
 });
 
 describe('after the response for the second of three days is lost', () => {
   beforeEach(async () => {
-    await pickRepeatDays(phone, [DAY_1, DAY_3, DAY_4]);
+    await pickRepeatDays(phone, [dates[1], dates[3], dates[4]]);
     dropNextResponse('createAssignment', { skipCount: 1 });
     await saveAndWaitForFailure();
   });
@@ -248,16 +250,16 @@ describe('after the response for the second of three days is lost', () => {
     await phone.press('Save and assign 2 days');
 
     await waitForAssignmentDetail();
-    expect(await readStoredDates()).toEqual([DAY_1, DAY_3, DAY_4]);
+    expect(await readStoredDates()).toEqual([dates[1], dates[3], dates[4]]);
   });
 
   test('a retry with a day added before that one assigns each day once', async () => {
-    await toggleRepeatDays(phone, [DAY_2]);
+    await toggleRepeatDays(phone, [dates[2]]);
 
     await phone.press('Save and assign 3 days');
 
     await waitForAssignmentDetail();
-    expect(await readStoredDates()).toEqual([DAY_1, DAY_2, DAY_3, DAY_4]);
+    expect(await readStoredDates()).toEqual([dates[1], dates[2], dates[3], dates[4]]);
   });
 
   test('an edited retry assigns the edited version on the last day only', async () => {
@@ -265,23 +267,23 @@ describe('after the response for the second of three days is lost', () => {
 
     await waitForEarlierVersionResult();
     expect(await readStoredVersions()).toEqual([
-      [DAY_1, ORIGINAL_NAME],
-      [DAY_3, ORIGINAL_NAME],
-      [DAY_4, EDITED_NAME],
+      [dates[1], ORIGINAL_NAME],
+      [dates[3], ORIGINAL_NAME],
+      [dates[4], EDITED_NAME],
     ]);
   });
 
   test('a retry without that day reports that it is assigned', async () => {
-    await toggleRepeatDays(phone, [DAY_3]);
+    await toggleRepeatDays(phone, [dates[3]]);
 
     await phone.press('Save and assign');
 
     await waitForEarlierVersionResult();
-    expect(phone.getByText(formatDueDate(DAY_3, TODAY), { exact: false })).toBeOnTheScreen();
+    expect(phone.getByText(formatDueDate(dates[3], dates[0]), { exact: false })).toBeOnTheScreen();
   });
 
   test('removing every remaining day warns that one may be assigned', async () => {
-    await toggleRepeatDays(phone, [DAY_3, DAY_4]);
+    await toggleRepeatDays(phone, [dates[3], dates[4]]);
 
     expect(await phone.findByText(/^A day you removed may already be assigned/)).toBeOnTheScreen();
   });
