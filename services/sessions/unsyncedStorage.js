@@ -49,7 +49,7 @@ function createQueueRecord(item) {
 
 /**
  * Stores the work that only this device holds: the live session and the upload queue.
- * A session's draft and entries stay until the server confirms it, so it can be rebuilt from them.
+ * A session's draft and entries stay until it is confirmed or deleted, so it can be rebuilt from them.
  */
 export function createUnsyncedStorage({ reader, writer }) {
   // Sessions that have been live since launch. The store holds them, so they need no recovery.
@@ -115,11 +115,13 @@ export function createUnsyncedStorage({ reader, writer }) {
     },
 
     /** Stores the entries and the draft of a finished session that has a new id. */
-    saveSessionCopy: (session, entries) =>
+    saveSessionCopy(session, entries, previousId) {
+      if (restoredSessionIds.has(previousId)) restoredSessionIds.add(session.id);
       writer.writeWithRetry([
         ...entries.map((entry) => createEntryRecord(session, entry)),
         ...createDraftRecords({ ...session, earlierDrillTotals: {} }),
-      ]),
+      ]);
+    },
 
     removeEntry(liveSession, index) {
       const key = getEntryKey(liveSession.id, index);

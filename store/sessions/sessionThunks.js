@@ -67,10 +67,9 @@ export function deleteSession(sessionId) {
     // A downloaded assigned session can be a checkpoint that another device has logged past.
     const item = selectQueueItem(getState(), sessionId);
     const canBeOutdated = session.assignmentId !== null && item?.type !== 'finish';
-    const seenAttempts = canBeOutdated ? session.attempts : undefined;
-    dispatch(
-      enqueueItem({ type: 'delete', sessionId, entryCount: item?.entryCount, seenAttempts }),
-    );
+    const { entryCount, isRestored } = item ?? {};
+    const seenAttempts = canBeOutdated || isRestored ? session.attempts : undefined;
+    dispatch(enqueueItem({ type: 'delete', sessionId, entryCount, seenAttempts, isRestored }));
   };
 }
 

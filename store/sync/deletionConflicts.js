@@ -30,7 +30,7 @@ export function resolveDeletedItem(item, entries, tombstone) {
     const sessionId = getReplacementId(item.sessionId);
     if (isTombstoneOutdated(getState(), tombstone) && !isSessionIdUsed(getState(), sessionId)) {
       const session = { ...item.session, id: sessionId };
-      unsyncedStorage.saveSessionCopy(session, entries);
+      unsyncedStorage.saveSessionCopy(session, entries, item.sessionId);
       dispatch(enqueueItem({ ...item, sessionId, session, entries }));
     }
     dispatch(applyRemoteDeletions([item.sessionId]));

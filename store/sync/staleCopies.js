@@ -4,26 +4,31 @@
 import { sumTotals } from '../../functions/domain/totals.js';
 import { saveFinishedSession } from '../liveSession/lifecycleThunks';
 import { createLiveSession } from '../liveSession/liveSessionModel';
-import { getReplacementId } from '../sessions/replacementId';
-import { isSessionIdUsed } from '../sessions/sessionThunks';
 import { applyRemoteSessions } from './remoteChanges';
-import { itemsRemoved, sessionDeletionCanceled } from './syncSlice';
+import { itemsRemoved, selectQueueItem, sessionDeletionCanceled } from './syncSlice';
 
 /** Returns whether sending item would remove shots from uploadedSession. */
 export function isStaleCopy(item, entries, uploadedSession) {
-  if (item.type === 'delete') return true;
+  if (item.type === 'delete') return item.seenAttempts !== uploadedSession.attempts;
+
+  const { endedAt, attempts } = item.session;
+  const isOwnUpload = endedAt === uploadedSession.endedAt && attempts === uploadedSession.attempts;
+  if (isOwnUpload) return false;
+
   const totals = sumTotals(entries.filter((entry) => entry.loggedAt <= uploadedSession.endedAt));
   return totals.attempts !== uploadedSession.attempts || totals.makes !== uploadedSession.makes;
 }
 
-/** Saves entries, which belong to session, as a separate session with its replacement id. */
+/** Saves entries, which belong to session, as a separate session. */
 function splitSession(session, entries) {
-  return (dispatch, getState, { unsyncedStorage }) => {
-    const id = getReplacementId(session.id);
-    if (isSessionIdUsed(getState(), id)) return;
+  return (dispatch, getState, { userId, unsyncedStorage }) => {
+    // The id follows from the entries, so repeating an interrupted split creates no second session.
+    const startedAt = entries[0].loggedAt;
+    const id = `${userId}-${startedAt}`;
+    if (selectQueueItem(getState(), id)) return;
 
-    const draft = { ...session, id, startedAt: entries[0].loggedAt, earlierDrillTotals: {} };
-    unsyncedStorage.saveSessionCopy(draft, entries);
+    const draft = { ...session, id, startedAt, earlierDrillTotals: {} };
+    unsyncedStorage.saveSessionCopy(draft, entries, session.id);
     dispatch(saveFinishedSession(createLiveSession(draft, entries), session.endedAt));
   };
 }

@@ -21,8 +21,9 @@ const SHOT_BATCH_SIZE = 50;
 
 /** Returns the Firestore writes of item, as functions to call in order. */
 function createWrites(context, item, entries) {
-  const { type, sessionId, session, seenAttempts } = item;
-  if (type === 'delete' && seenAttempts !== undefined) {
+  const { type, sessionId, session, seenAttempts, isRestored } = item;
+  // A restored session's seenAttempts is for isStaleCopy. Its own checkpoint may have fewer.
+  if (type === 'delete' && seenAttempts !== undefined && !isRestored) {
     return [() => deleteUnchangedSession(context, sessionId, seenAttempts)];
   }
   if (type === 'delete') return [() => writeDeletion(context, sessionId)];
@@ -72,16 +73,16 @@ export function uploadItem(item, signal) {
     const entries =
       item.entries ?? (await unsyncedStorage.readEntries(item.sessionId, item.entryCount));
 
-    const uploadedSession =
-      item.isRestored && (await getResponse(fetchUploadedSession(context, item.sessionId)));
-    if (uploadedSession && isStaleCopy(item, entries, uploadedSession)) {
-      if (isCurrent()) dispatch(resolveStaleCopy(item, entries, uploadedSession));
-      return;
-    }
-
     // Only deleteUnchangedSession resolves to a session.
     let newerSession = null;
     try {
+      const uploadedSession =
+        item.isRestored && (await getResponse(fetchUploadedSession(context, item.sessionId)));
+      if (uploadedSession && isStaleCopy(item, entries, uploadedSession)) {
+        if (isCurrent()) dispatch(resolveStaleCopy(item, entries, uploadedSession));
+        return;
+      }
+
       for (const write of createWrites(context, item, entries)) {
         if (isCurrent()) newerSession = await getResponse(write());
       }

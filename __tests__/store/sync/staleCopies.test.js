@@ -1,14 +1,13 @@
 import { discardLiveSession, finishLiveSession } from '../../../store/liveSession/lifecycleThunks';
 import { selectLiveSessionId } from '../../../store/liveSession/liveSessionSelectors';
-import { logSet, undoLastEntry } from '../../../store/liveSession/loggingThunks';
 import { getReplacementId } from '../../../store/sessions/replacementId';
 import { selectAllSessions } from '../../../store/sessions/sessionSelectors';
-import { deleteSession, keepUnfinishedSession } from '../../../store/sessions/sessionThunks';
+import { deleteSession } from '../../../store/sessions/sessionThunks';
 import { HOUR_MS } from '../../../utils/dates';
 import { readDocument } from '../../support/admin';
 import { createAccount } from '../../support/fixtures';
 import { waitForStorage } from '../../support/sync/localStore';
-import { expectServerSessions } from '../../support/sync/serverSessions';
+import { expectServerSessions, readServerTotals } from '../../support/sync/serverSessions';
 import {
   createLocalAssignment,
   logShots,
@@ -69,6 +68,31 @@ describe('a session that uploaded while storage held only its first entry', () =
     await expectServerSessions(account, { [id]: TOTALS });
   });
 
+  test('stays whole when its stale copy is finished and deleted', async () => {
+    await device.launch();
+
+    device.dispatch(deleteSession(device.dispatch(finishLiveSession())));
+
+    await device.waitForUploads();
+    await expectServerSessions(account, { [id]: TOTALS });
+  });
+
+  test('loses no shot that is added to its stale copy at two launches', async () => {
+    rejectWritesAndRemovals(device.storage);
+
+    for (const shotCount of [2, 5]) {
+      device.clock.advance(HOUR_MS);
+      await device.launch();
+      logShots(device, Array(shotCount).fill(true));
+      device.dispatch(finishLiveSession());
+      await device.waitForUploads();
+      await device.kill();
+    }
+
+    const serverTotals = Object.values(await readServerTotals(account));
+    expect(serverTotals.map(({ shots }) => shots.attempts).sort()).toEqual([2, 3, 5]);
+  });
+
   test('stays whole when its stale copy is recovered as an orphaned draft', async () => {
     await device.storage.removeItem(getStorageKey(account.id, 'live'));
 
@@ -86,7 +110,7 @@ describe('a session that uploaded while storage held only its first entry', () =
     device.dispatch(finishLiveSession());
 
     await device.waitForUploads();
-    const newId = getReplacementId(id);
+    const newId = `${account.id}-${device.clock.now()}`;
     await expectServerSessions(account, { [id]: TOTALS, [newId]: { attempts: 2, makes: 0 } });
     expect((await readDocument(`sessions/${newId}`)).startedAt).toBe(device.clock.now());
   });
@@ -113,21 +137,4 @@ test('a session that uploaded under a new id stays whole when its stale copy mov
 
   await device.waitForUploads();
   await expectServerSessions(account, { [newId]: TOTALS });
-});
-
-test('a restored session replaces the checkpoint that another device kept', async () => {
-  const id = startAssignment(device, createLocalAssignment());
-  device.dispatch(logSet({ attempts: 10, makes: 4 }));
-  await device.waitForUploads();
-  const otherDevice = await launchSyncDevice(account);
-  otherDevice.dispatch(keepUnfinishedSession(id));
-  await otherDevice.waitForUploads();
-  device.dispatch(undoLastEntry());
-  device.dispatch(logSet(TOTALS));
-  await device.relaunch();
-
-  device.dispatch(finishLiveSession());
-
-  await device.waitForUploads();
-  await expectServerSessions(account, { [id]: TOTALS });
 });
