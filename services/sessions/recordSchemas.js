@@ -53,6 +53,7 @@ const queueItemShape = {
   sequence: z.number(),
   entryCount: z.int(),
   isRestored: z.boolean().optional(),
+  hasNewEntries: z.boolean().optional(),
 };
 
 export const queueRecordSchema = z.discriminatedUnion('type', [

@@ -41,10 +41,9 @@ function createLiveRecord({ id, selection }) {
   return [LIVE_KEY, { sessionId: id, selection }];
 }
 
+/** item.entries have keys of their own. */
 function createQueueRecord(item) {
-  const { type, sessionId, sequence, entryCount, session, seenAttempts, isRestored } = item;
-  const record = { type, sessionId, sequence, entryCount, session, seenAttempts, isRestored };
-  return [QUEUE_PREFIX + sessionId, record];
+  return [QUEUE_PREFIX + item.sessionId, { ...item, entries: undefined }];
 }
 
 /**
@@ -55,6 +54,7 @@ export function createUnsyncedStorage({ reader, writer }) {
   // Sessions that have been live since launch. The store holds them, so they need no recovery.
   const openedSessionIds = new Set();
   const restoredSessionIds = new Set();
+  const sessionIdsWithNewEntries = new Set();
 
   async function readEntries(sessionId, entryCount = MAX_SESSION_ENTRIES) {
     const keys = getEntryKeys(sessionId, entryCount);
@@ -95,13 +95,18 @@ export function createUnsyncedStorage({ reader, writer }) {
     /** Returns whether sessionId was rebuilt from its stored draft and entries since launch. */
     isSessionRestored: (sessionId) => restoredSessionIds.has(sessionId),
 
+    /** Returns whether an entry of sessionId was logged since launch. */
+    hasNewEntries: (sessionId) => sessionIdsWithNewEntries.has(sessionId),
+
     saveDraft(liveSession) {
       openedSessionIds.add(liveSession.id);
       writer.writeWithRetry(createDraftRecords(liveSession));
     },
 
-    saveEntry: (liveSession, entry) =>
-      writer.writeWithRetry([createEntryRecord(liveSession, entry), createLiveRecord(liveSession)]),
+    saveEntry(liveSession, entry) {
+      sessionIdsWithNewEntries.add(liveSession.id);
+      writer.writeWithRetry([createEntryRecord(liveSession, entry), createLiveRecord(liveSession)]);
+    },
 
     /** The draft goes last, so that a partial copy is never recovered as a second session. */
     saveLiveSession(liveSession, entries, previousId) {

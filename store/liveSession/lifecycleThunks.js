@@ -81,6 +81,7 @@ export function saveFinishedSession(liveSession, endedAt) {
         entryCount: getEntryCount(liveSession),
         entries: getEntries(liveSession),
         isRestored: unsyncedStorage.isSessionRestored(liveSession.id),
+        hasNewEntries: unsyncedStorage.hasNewEntries(liveSession.id),
       }),
     );
   };

@@ -11,6 +11,8 @@ import { selectQueueItem, sessionDeletionCanceled } from './syncSlice';
 function isTombstoneOutdated(state, tombstone) {
   const item = selectQueueItem(state, tombstone.id);
   if (item?.type !== 'finish' || tombstone.attempts === undefined) return false;
+  // A stale copy holds only the first shots of the version that was deleted.
+  if (item.isRestored && !item.hasNewEntries) return tombstone.attempts < item.session.attempts;
   return tombstone.attempts !== item.session.attempts;
 }
 

@@ -22,7 +22,8 @@ export function applyItemsToHistory(items) {
  * - 'delete': with seenAttempts, it applies only if the server's session has that many attempts.
  *
  * entryCount is the number of entry keys that the session has on this device. isRestored says that
- * the session was rebuilt from stored entries, so it can be a stale copy.
+ * the session was rebuilt from stored entries, so it can be a stale copy, and hasNewEntries that
+ * more were logged since.
  */
 export function enqueueItem({ entryCount = 0, ...fields }) {
   return (dispatch, getState, { clock, unsyncedStorage }) => {

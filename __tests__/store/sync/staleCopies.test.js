@@ -24,6 +24,17 @@ const TOTALS = { attempts: 3, makes: 2 };
 let account;
 let device;
 
+async function uploadWithOneStoredEntry() {
+  logShots(device, [true]);
+  await waitForStorage();
+  const freeStorage = rejectWritesAndRemovals(device.storage);
+  logShots(device, [false, true]);
+  device.dispatch(finishLiveSession());
+  await device.waitForUploads();
+  await device.kill();
+  freeStorage();
+}
+
 beforeEach(async () => {
   account = await createAccount({ hasProfile: false });
   device = await launchSyncDevice(account);
@@ -33,14 +44,8 @@ describe('a session that uploaded while storage held only its first entry', () =
   let id;
 
   beforeEach(async () => {
-    id = startFreeSession(device, [true]);
-    await waitForStorage();
-    const freeStorage = rejectWritesAndRemovals(device.storage);
-    logShots(device, [false, true]);
-    device.dispatch(finishLiveSession());
-    await device.waitForUploads();
-    await device.kill();
-    freeStorage();
+    id = startFreeSession(device, []);
+    await uploadWithOneStoredEntry();
   });
 
   test.each([
@@ -137,4 +142,39 @@ test('a session that uploaded under a new id stays whole when its stale copy mov
 
   await device.waitForUploads();
   await expectServerSessions(account, { [newId]: TOTALS });
+});
+
+describe('the stale copy of an assigned session that another device deleted', () => {
+  let id;
+
+  async function finishAndUpload() {
+    device.dispatch(finishLiveSession());
+    await device.relaunch();
+    await device.goOnline();
+    await device.waitForUploads();
+  }
+
+  beforeEach(async () => {
+    id = startAssignment(device, createLocalAssignment());
+    await uploadWithOneStoredEntry();
+    const otherDevice = await launchSyncDevice(account);
+    otherDevice.dispatch(deleteSession(id));
+    await otherDevice.waitForUploads();
+    await device.goOffline();
+    await device.launch();
+  });
+
+  test('does not bring it back', async () => {
+    await finishAndUpload();
+
+    await expectServerSessions(account, {});
+  });
+
+  test('is saved if shots were added to it', async () => {
+    logShots(device, [false]);
+
+    await finishAndUpload();
+
+    await expectServerSessions(account, { [getReplacementId(id)]: { attempts: 2, makes: 1 } });
+  });
 });
